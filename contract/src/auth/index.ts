@@ -1,0 +1,3 @@
+export * from './invitations';
+export * from './signIn';
+export * from './user';

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { blankAsNull, endpoint, idParams, optionalText, phoneSchema, requiredText } from '../api';
+import { zoneOffsetsSchema } from '../time';
+
+export const practiceSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  timezone: z.string(),
+  offsets: zoneOffsetsSchema,
+  /** Of the practice's sample texts, and of mail to people with no account. */
+  language: z.enum(['en', 'de']),
+  phone: z.string().nullable(),
+  address: z.string().nullable(),
+  taxNumber: z.string().nullable(),
+  bankDetails: z.string().nullable(),
+  autoAccept: z.boolean(),
+  cancelHours: z.number(),
+  bookingDays: z.number(),
+  reasons: z.array(z.string()),
+  rooms: z.array(z.string()),
+});
+export type Practice = z.infer<typeof practiceSchema>;
+
+export const practiceChangesSchema = z.object({
+  name: requiredText(100).optional(),
+  timezone: requiredText(60).optional(),
+  phone: blankAsNull(phoneSchema).optional(),
+  address: optionalText(300),
+  taxNumber: optionalText(40),
+  bankDetails: optionalText(300),
+  autoAccept: z.boolean().optional(),
+  cancelHours: z.int().min(0).max(720).optional(),
+  bookingDays: z.int().min(1).max(365).optional(),
+  reasons: z.array(requiredText(80)).min(1).max(50).optional(),
+  rooms: z.array(requiredText(30)).max(50).optional(),
+});
+
+export const getPractice = endpoint({
+  method: 'GET',
+  path: '/practices/:id',
+  summary: 'Read a linked practice',
+  access: 'user',
+  params: idParams,
+  response: practiceSchema,
+  subjects: ['practice'],
+});
+
+export const updatePractice = endpoint({
+  method: 'PATCH',
+  path: '/practices/:id',
+  summary: "Change the practice's settings",
+  access: 'manager',
+  params: idParams,
+  body: practiceChangesSchema,
+  response: practiceSchema,
+  subjects: ['practice', 'slot'],
+});
