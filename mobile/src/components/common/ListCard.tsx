@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, palette, space } from '@/constants';
+
+import { type Status, StatusPill } from './Pills';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListCardProps {
+  /** At top left: usually the date or time. */
+  overline?: string;
+  status?: Status;
+  title: string;
+  summary?: string;
+  /** An avatar or icon disc beside the title. */
+  leading?: ReactNode;
+  /** An amount or chevron beside the title. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Sits below and outside the pressable part, so it may hold buttons. */
+  children?: ReactNode;
+}
+
+export function ListCard({
+  overline,
+  status,
+  title,
+  summary,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: ListCardProps): ReactElement {
+  const Frame = onPress ? Touchable : View;
+  return (
+    <View style={styles.card}>
+      <Frame {...(onPress && { onPress })} style={styles.face}>
+        {Boolean(overline ?? status) && (
+          <View style={styles.top}>
+            <Text variant="label" color="deepBlue">
+              {overline}
+            </Text>
+            {status && <StatusPill {...status} />}
+          </View>
+        )}
+        <View style={styles.main}>
+          {leading}
+          <View style={styles.words}>
+            <Text variant="cardTitle">{title}</Text>
+            {Boolean(summary) && <Text variant="secondary">{summary}</Text>}
+          </View>
+          {trailing}
+        </View>
+      </Frame>
+      {Boolean(children) && <View style={styles.foot}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: palette.white,
+    borderColor: palette.lineFirm,
+    borderRadius: corner.listCard,
+    borderWidth: 1,
+  },
+  face: { borderRadius: corner.listCard, gap: space.xs, padding: space.block },
+  top: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    justifyContent: 'space-between',
+  },
+  main: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
+  words: { flex: 1 },
+  foot: { gap: space.sm, paddingBottom: space.block, paddingHorizontal: space.block },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, palette, space, type Tone, tones } from '@/constants';
+
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { PillButton, TONE_ICONS } from './Pills';
+import { Text } from './Text';
+
+interface NoticeProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  action?: Action;
+}
+
+export function Notice({
+  tone = 'warm',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  action,
+}: NoticeProps): ReactElement {
+  const { ground, text } = tones[tone];
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: palette[ground] }]}
+    >
+      <Icon name={icon} size={22} color={tone === 'warm' ? 'attention' : text} />
+      <View style={styles.words}>
+        {Boolean(title) && (
+          <Text variant="rowTitle" color={text}>
+            {title}
+          </Text>
+        )}
+        <Text variant="secondary" color={text}>
+          {message}
+        </Text>
+        {action && <PillButton outlined {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    borderRadius: corner.listCard,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.block,
+    paddingVertical: space.lg,
+  },
+  words: { alignItems: 'flex-start', flex: 1, gap: space.hair },
+});

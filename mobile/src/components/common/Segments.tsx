@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, measure, palette, space } from '@/constants';
+
+import type { ChooserProps } from './choice';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Switches what a page shows (`tab`), or sets a value (`radio`). */
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  role = 'tab',
+}: ChooserProps<Value> & { role?: 'tab' | 'radio' }): ReactElement {
+  return (
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={role}
+            {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: chosen }}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.pill, chosen && styles.chosen]}>
+              <Text variant="control" color={chosen ? 'ink' : 'charcoal'} centered>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    backgroundColor: palette.fill,
+    borderColor: palette.lineFaint,
+    borderRadius: measure.segments / 2,
+    borderWidth: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  segment: {
+    borderRadius: corner.round,
+    flexGrow: 1,
+    minHeight: measure.target,
+    padding: space.xxs,
+  },
+  pill: {
+    borderRadius: corner.round,
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
+  chosen: { backgroundColor: palette.periwinkle },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { type Hue, palette, type TextVariant, typeScale } from '@/constants';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Ink, or grey for `secondary` and `caption`, unless given. */
+  color?: Hue;
+  centered?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  color = variant === 'secondary' || variant === 'caption' ? 'grey' : 'ink',
+  centered,
+  heading,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: palette[color] },
+        centered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});
