@@ -1,0 +1,5 @@
+import type { knowledge as english } from '../en/knowledge';
+
+export const knowledge: typeof english = {
+  errors: {},
+};

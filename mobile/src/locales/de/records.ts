@@ -1,0 +1,5 @@
+import type { records as english } from '../en/records';
+
+export const records: typeof english = {
+  errors: {},
+};

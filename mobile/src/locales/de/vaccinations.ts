@@ -1,0 +1,5 @@
+import type { vaccinations as english } from '../en/vaccinations';
+
+export const vaccinations: typeof english = {
+  errors: {},
+};

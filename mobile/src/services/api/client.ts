@@ -1,0 +1,99 @@
+import { onlineManager } from '@tanstack/react-query';
+import { errorSchema } from '@vetpractice/contract/api';
+import type { Endpoint, EndpointReply, EndpointRequest } from '@vetpractice/contract/api';
+import { create, isCancel } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+
+import { endSession, useSession } from '../session';
+import { ApiError, offlineError } from './ApiError';
+import { serverOrigin } from './origin';
+
+const TIMEOUT_MS = 20_000;
+/** What a proxy answers for a server that is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+const http = create({
+  timeout: TIMEOUT_MS,
+  validateStatus: null,
+  paramsSerializer: { indexes: null },
+});
+
+export interface CallOptions extends Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'onUploadProgress' | 'responseType'
+> {
+  /** In place of the signed-in user's, such as a reception display's. */
+  token?: string;
+}
+
+/** The request may be left out where the endpoint takes nothing. */
+export type RequestArguments<E extends Endpoint, Options> =
+  Record<never, never> extends EndpointRequest<E>
+    ? [request?: EndpointRequest<E>, options?: Options]
+    : [request: EndpointRequest<E>, options?: Options];
+
+export interface RequestParts {
+  params?: Record<string, unknown>;
+  query?: unknown;
+  body?: unknown;
+}
+
+/** Sends one request to our server. Fails with an `ApiError`; a 401 also ends the session. */
+export async function sendRequest({
+  token = useSession.getState().token ?? undefined,
+  ...config
+}: AxiosRequestConfig & CallOptions): Promise<AxiosResponse<unknown>> {
+  const response = await http
+    .request<unknown>({
+      ...config,
+      baseURL: serverOrigin(),
+      headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+    })
+    .catch((error: unknown) => {
+      if (isCancel(error)) throw error;
+      return null;
+    });
+
+  const refusal =
+    response && response.status >= 400 ? errorSchema.safeParse(response.data).data : undefined;
+  const reached = response !== null && !(GATEWAY_STATUSES.includes(response.status) && !refusal);
+  onlineManager.setOnline(reached);
+  if (!reached) throw offlineError();
+  if (response.status < 400) return response;
+
+  if (response.status === 401 && token === useSession.getState().token) await endSession();
+  throw new ApiError(response.status, refusal ?? { code: 'refused', message: 'Request refused' });
+}
+
+/** As `callApi`, for the shared hooks that pass on a request whose type is already checked. */
+export async function callEndpoint<E extends Endpoint>(
+  endpoint: E,
+  request: unknown,
+  options?: CallOptions,
+): Promise<EndpointReply<E>> {
+  const { params = {}, query, body } = (request ?? {}) as RequestParts;
+  const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  const { data } = await sendRequest({
+    ...options,
+    method: endpoint.method,
+    url: `/api${path}`,
+    params: query,
+    data: body ?? (endpoint.method === 'GET' ? undefined : {}),
+  });
+
+  const reply = endpoint.response?.safeParse(data);
+  if (reply?.error) {
+    throw new ApiError(0, { code: 'unreadable_reply', message: `Bad reply to ${endpoint.path}` });
+  }
+  return reply?.data as EndpointReply<E>;
+}
+
+/** Calls one of the contract's endpoints and validates the reply. */
+export function callApi<E extends Endpoint>(
+  endpoint: E,
+  ...[request, options]: RequestArguments<E, CallOptions>
+): Promise<EndpointReply<E>> {
+  return callEndpoint(endpoint, request, options);
+}

@@ -1,0 +1,2 @@
+export * from './liveGateway';
+export * from './PushGateway';

@@ -1,0 +1,4 @@
+export * from './pages';
+export * from './queryClient';
+export * from './reads';
+export * from './refresh';

@@ -1,0 +1,3 @@
+export * from './lifecycle';
+export * from './store';
+export { userStorage } from './userStorage';

@@ -1,0 +1,68 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { userSchema } from '@vetpractice/contract/auth';
+import type { User } from '@vetpractice/contract/auth';
+import { z } from 'zod';
+
+import { i18n } from '@/locales';
+
+import { secrets } from '../secrets';
+import { canUseMode, NO_SESSION, useSession } from './store';
+import { wipeUserStorage } from './userStorage';
+
+const TOKEN_KEY = 'token';
+const SESSION_KEY = 'session';
+
+const storedSessionSchema = z.object({
+  user: userSchema,
+  mode: z.enum(['owner', 'staff']),
+  staffPracticeId: z.string().nullable(),
+});
+
+type CleanUp = (userId: string) => unknown;
+const cleanUps = new Set<CleanUp>();
+
+/** Runs `cleanUp` at sign-out and after a 401, for whatever a feature keeps outside `userStorage`. */
+export function onSignOut(cleanUp: CleanUp): () => void {
+  cleanUps.add(cleanUp);
+  return () => void cleanUps.delete(cleanUp);
+}
+
+useSession.subscribe(({ user, mode, staffPracticeId }) => {
+  if (!user) return;
+  if (i18n.language !== user.language) void i18n.changeLanguage(user.language);
+  void AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ user, mode, staffPracticeId }));
+});
+
+/** Needs no connection: the user is stored beside the token. */
+export async function restoreSession(): Promise<void> {
+  const [token, json] = await Promise.all([
+    // Android refuses a value whose key it has lost, which leaves signing in again.
+    secrets.read(TOKEN_KEY).catch(() => null),
+    AsyncStorage.getItem(SESSION_KEY),
+  ]);
+  const stored = storedSessionSchema.safeParse(JSON.parse(json ?? 'null')).data;
+  useSession.setState({ known: true, ...(token && stored ? { token, ...stored } : NO_SESSION) });
+}
+
+export async function startSession(token: string, user: User): Promise<void> {
+  await secrets.write(TOKEN_KEY, token);
+  const mode = canUseMode(user, 'staff') ? 'staff' : 'owner';
+  useSession.setState({ known: true, token, user, mode, staffPracticeId: null });
+}
+
+/** Forgets the user on this device. `signOut` also tells the server. */
+export async function endSession(): Promise<void> {
+  const { user, token } = useSession.getState();
+  if (!user) return;
+  useSession.setState(NO_SESSION);
+
+  const forgetSignIn = async (): Promise<void> => {
+    // Another browser tab may have signed in anew.
+    if ((await secrets.read(TOKEN_KEY)) !== token) return;
+    await Promise.all([secrets.remove(TOKEN_KEY), AsyncStorage.removeItem(SESSION_KEY)]);
+  };
+  // One step's failure must not leave the other data behind.
+  await Promise.allSettled(
+    [forgetSignIn, wipeUserStorage, ...cleanUps].map(async (step) => step(user.id)),
+  );
+}
