@@ -1,0 +1,81 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { measure, space } from '@/constants';
+
+import { type Action, IconButton, Mark, PillButton, Text } from '../common';
+import { useColumnStyle } from './pageWidth';
+
+/** A page opened from a link has nothing behind it, and goes to `fallback`. */
+export function goBack(fallback: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export function TabTopBar({ title, action }: { title: string; action?: Action }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.bar, styles.tabBar, useColumnStyle()]}>
+      <Mark />
+      <Text variant="pageTitle" heading={1} numberOfLines={1} style={styles.tabTitle}>
+        {title}
+      </Text>
+      {action && <PillButton {...action} />}
+      <IconButton
+        icon="settings-outline"
+        label={t('common.settings')}
+        onPress={() => router.push('/settings')}
+      />
+    </View>
+  );
+}
+
+export interface PushedTopBarProps {
+  title: string;
+  action?: Action;
+  /** In place of the action's pill. */
+  accessory?: ReactNode;
+  onBack?: () => void;
+  /** Stays a column on a wide staff screen. */
+  narrow?: boolean;
+}
+
+export function PushedTopBar({
+  title,
+  action,
+  accessory,
+  onBack = goBack,
+  narrow,
+}: PushedTopBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.bar, useColumnStyle(narrow)]}>
+      <View style={styles.edge}>
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+      </View>
+      <Text variant="cardTitle" heading={1} numberOfLines={2} centered>
+        {title}
+      </Text>
+      <View style={[styles.edge, styles.end, action && styles.withAction]}>
+        {accessory ?? (action && <PillButton {...action} />)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space.xxs,
+    minHeight: measure.topBar,
+    paddingHorizontal: space.sm,
+  },
+  tabBar: { paddingLeft: space.gutter },
+  tabTitle: { flex: 1, marginLeft: space.xs },
+  edge: { flexBasis: 88, flexGrow: 1, flexShrink: 100, minWidth: measure.target },
+  end: { alignItems: 'flex-end' },
+  withAction: { flexBasis: 'auto', flexShrink: 0, minWidth: 88, maxWidth: '50%', paddingRight: space.md },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+
+import { palette } from '@/constants';
+
+interface ScrimProps {
+  label: string;
+  /** Android's back button and the Escape key. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Scrim({ label, onClose, children }: ScrimProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: palette.scrim, flex: 1 },
+});
