@@ -29,10 +29,10 @@ export const common: typeof english = {
   failedTitle: 'Das ließ sich nicht laden',
   offlineTitle: 'Noch nicht auf diesem Gerät',
   offlineMessage: 'Verbinden Sie sich mit dem Internet, um dies zu sehen.',
-  offlineCopy: 'Offline-Kopie',
   refreshFailed: 'Aktualisieren fehlgeschlagen',
   previousMonth: 'Voriger Monat',
   nextMonth: 'Nächster Monat',
+  openCalendar: 'Kalender öffnen',
   chooseDate: 'Datum wählen',
   chooseTime: 'Uhrzeit wählen',
   leave: {
@@ -44,16 +44,5 @@ export const common: typeof english = {
   field: {
     example: 'z. B. {{example}}',
     check: 'Bitte prüfen Sie die markierten Felder',
-    required: 'Bitte ausfüllen',
-    choose: 'Bitte auswählen',
-    tooShort: 'Mindestens {{limit}} Zeichen',
-    tooLong: 'Höchstens {{limit}} Zeichen',
-    tooFew: 'Bitte mindestens {{limit}} hinzufügen',
-    tooMany: 'Höchstens {{limit}} Einträge',
-    tooSmall: 'Mindestens {{limit}}',
-    notAbove: 'Mehr als {{limit}}',
-    tooBig: 'Höchstens {{limit}}',
-    wholeNumber: 'Bitte eine ganze Zahl eingeben',
-    invalid: 'Diese Eingabe ist ungültig',
   },
 };

@@ -27,10 +27,10 @@ export const common = {
   failedTitle: 'That did not load',
   offlineTitle: 'Not on this device yet',
   offlineMessage: 'Connect to the internet to see this.',
-  offlineCopy: 'Offline copy',
   refreshFailed: 'Could not refresh',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  openCalendar: 'Open calendar',
   chooseDate: 'Choose a date',
   chooseTime: 'Choose a time',
   leave: {
@@ -42,16 +42,5 @@ export const common = {
   field: {
     example: 'e.g. {{example}}',
     check: 'Please check the marked fields',
-    required: 'Please fill this in',
-    choose: 'Please choose one',
-    tooShort: 'At least {{limit}} characters',
-    tooLong: 'At most {{limit}} characters',
-    tooFew: 'Add at least {{limit}}',
-    tooMany: 'At most {{limit}} entries',
-    tooSmall: 'At least {{limit}}',
-    notAbove: 'More than {{limit}}',
-    tooBig: 'At most {{limit}}',
-    wholeNumber: 'Enter a whole number',
-    invalid: 'This is not valid',
   },
 };
