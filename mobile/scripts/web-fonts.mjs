@@ -75,4 +75,7 @@ const faces = [...(await textFaces(android.fonts[0])), await iconFace(fonts[0])]
 const focusRing = ':focus-visible{outline:2px solid #3F5FC9;outline-offset:-2px}';
 const page = path.join(exportDir, 'index.html');
 const html = await readFile(page, 'utf8');
-await writeFile(page, html.replace('</head>', `<style>${faces.join('')}${focusRing}</style></head>`));
+await writeFile(
+  page,
+  html.replace('</head>', `<style>${faces.join('')}${focusRing}</style></head>`),
+);
