@@ -29,7 +29,11 @@ export function PersonAvatar({ name, size = 48 }: { name: string; size?: number 
   const [first, ...rest] = name.match(/(?<![\p{L}\p{M}])\p{L}/gu) ?? [];
   return (
     <View aria-hidden style={[styles.disc, styles.person, { width: size, height: size }]}>
-      <Text variant={size < 56 ? 'rowTitle' : 'pageTitle'} color="deepBlue" allowFontScaling={false}>
+      <Text
+        variant={size < 56 ? 'rowTitle' : 'pageTitle'}
+        color="deepBlue"
+        allowFontScaling={false}
+      >
         {[first, rest.at(-1)].join('').toUpperCase()}
       </Text>
     </View>

@@ -37,7 +37,10 @@ export function StatusPill({ label, tone, icon = TONE_ICONS[tone] }: Status): Re
   );
 }
 
-const FACE_TEXT = { wash: 'deepBlue', outlined: 'ink', chosen: 'ink' } satisfies Record<string, Hue>;
+const FACE_TEXT = { wash: 'deepBlue', outlined: 'ink', chosen: 'ink' } satisfies Record<
+  string,
+  Hue
+>;
 
 interface PillFaceProps extends Pick<Action, 'label' | 'icon'> {
   look: keyof typeof FACE_TEXT;

@@ -75,7 +75,13 @@ export function Divider(): ReactElement {
 }
 
 /** Rows in an outlined card, with rules between them. */
-export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+export function RowGroup({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.titled}>
       {Boolean(title) && (

@@ -8,7 +8,8 @@ import type { ActivityIndicatorProps, PressableProps, SwitchProps } from 'react-
 
 import { corner, fade, measure, palette, space } from '@/constants';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'danger' | 'quiet' | 'quietDanger';
+export type ButtonVariant =
+  'primary' | 'secondary' | 'outline' | 'danger' | 'quiet' | 'quietDanger';
 
 const buttonGrounds: Record<ButtonVariant, object> = {
   primary: { backgroundColor: '$periwinkle' },

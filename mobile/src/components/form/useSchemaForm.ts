@@ -66,7 +66,9 @@ function fieldTexts(issues: z.core.$ZodIssue[]): Record<string, string> {
       .join('')
       .replace(/^\./, '');
   // Reversed, so that each field is left with its first issue.
-  return Object.fromEntries(issues.map((issue) => [nameOf(issue.path), issueText(issue)]).reverse());
+  return Object.fromEntries(
+    issues.map((issue) => [nameOf(issue.path), issueText(issue)]).reverse(),
+  );
 }
 
 /** Moves the cursor to the first faulty field. Where there is none to move to, a toast says so. */

@@ -47,7 +47,10 @@ export function Cells({
   return (
     <Inline gap="lg" align="stretch">
       {Children.toArray(children).map((cell) => (
-        <View key={isValidElement(cell) ? cell.key : null} style={[styles.cell, { flexBasis: minWidth }]}>
+        <View
+          key={isValidElement(cell) ? cell.key : null}
+          style={[styles.cell, { flexBasis: minWidth }]}
+        >
           {cell}
         </View>
       ))}

@@ -77,5 +77,11 @@ const styles = StyleSheet.create({
   tabTitle: { flex: 1, marginLeft: space.xs },
   edge: { flexBasis: 88, flexGrow: 1, flexShrink: 100, minWidth: measure.target },
   end: { alignItems: 'flex-end' },
-  withAction: { flexBasis: 'auto', flexShrink: 0, minWidth: 88, maxWidth: '50%', paddingRight: space.md },
+  withAction: {
+    flexBasis: 'auto',
+    flexShrink: 0,
+    minWidth: 88,
+    maxWidth: '50%',
+    paddingRight: space.md,
+  },
 });
