@@ -7,8 +7,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { errorText, hasCode } from '@/services/api';
 
+import { Callout } from './Callout';
 import { Icon } from './Icon';
-import { Notice } from './Notice';
 import { MessageView, WaitView } from './StateViews';
 import { Text } from './Text';
 
@@ -61,7 +61,7 @@ export function Freshness({ query, stamped }: FreshnessProps): ReactElement | nu
   if (query.data === undefined || !query.dataUpdatedAt) return null;
   if (query.error && !hasCode(query.error, 'offline')) {
     return (
-      <Notice
+      <Callout
         tone="attention"
         title={t('common.refreshFailed')}
         message={t('common.lastUpdated', { when: format.stamp(query.dataUpdatedAt) })}

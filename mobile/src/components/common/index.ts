@@ -1,6 +1,7 @@
 export * from './Avatars';
 export * from './Banner';
 export * from './Button';
+export * from './Callout';
 export * from './Card';
 export * from './ChipGroup';
 export type * from './choice';
@@ -10,7 +11,6 @@ export * from './Icon';
 export * from './IconButton';
 export * from './ListCard';
 export * from './MonthGrid';
-export * from './Notice';
 export * from './Pills';
 export * from './QueryView';
 export * from './Rows';

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { PillButton, TONE_ICONS } from './Pills';
 import { Text } from './Text';
 
-interface NoticeProps {
+interface CalloutProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;
@@ -16,18 +16,18 @@ interface NoticeProps {
   action?: Action;
 }
 
-export function Notice({
+export function Callout({
   tone = 'warm',
   icon = TONE_ICONS[tone],
   title,
   message,
   action,
-}: NoticeProps): ReactElement {
+}: CalloutProps): ReactElement {
   const { ground, text } = tones[tone];
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: palette[ground] }]}
+      style={[styles.callout, { backgroundColor: palette[ground] }]}
     >
       <Icon name={icon} size={22} color={tone === 'warm' ? 'attention' : text} />
       <View style={styles.words}>
@@ -46,7 +46,7 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  callout: {
     borderRadius: corner.listCard,
     flexDirection: 'row',
     gap: space.md,
