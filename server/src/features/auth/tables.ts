@@ -1,0 +1,109 @@
+import type { Language } from '@vetpractice/contract/api';
+import type { Role } from '@vetpractice/contract/auth';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant, primaryId } from '../../platform/database/columns';
+import { practices } from '../practice/tables';
+
+export const users = pgTable('users', {
+  id: primaryId(),
+  email: text().notNull().unique(),
+  name: text().notNull(),
+  phone: text(),
+  address: text(),
+  language: text().$type<Language>().notNull(),
+  pushToken: text(),
+  createdAt: instant().notNull(),
+});
+
+export const practiceLinks = pgTable(
+  'practice_links',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    practiceId: uuid()
+      .notNull()
+      .references(() => practices.id),
+    role: text().$type<Role>().notNull(),
+    manager: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.practiceId] }),
+    index().on(table.practiceId, table.role),
+  ],
+);
+
+/** An owner as one practice knows them. Pets, visits and bills belong to this, not to the account. */
+export const clients = pgTable(
+  'clients',
+  {
+    id: primaryId(),
+    practiceId: uuid()
+      .notNull()
+      .references(() => practices.id),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    name: text().notNull(),
+    phone: text(),
+    email: text(),
+    address: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.userId, table.practiceId),
+    index().on(table.practiceId, table.name, table.id),
+  ],
+);
+
+/** A token: a user's, or a reception display's. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    tokenHash: text().notNull().unique(),
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    displayPracticeId: uuid().references(() => practices.id),
+    displayName: text(),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.displayPracticeId)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  /** A long code can't be guessed, so wrong tries don't end it. */
+  long: boolean().notNull(),
+  wrongTries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: primaryId(),
+    code: text().notNull().unique(),
+    practiceId: uuid()
+      .notNull()
+      .references(() => practices.id),
+    email: text().notNull(),
+    role: text().$type<Role>().notNull(),
+    manager: boolean().notNull(),
+    clientId: uuid().references(() => clients.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+    usedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.practiceId, table.createdAt)],
+);

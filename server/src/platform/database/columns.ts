@@ -1,0 +1,13 @@
+import type { Instant } from '@vetpractice/contract/time';
+import { customType, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
+import type { HasDefault, IsPrimaryKey, NotNull } from 'drizzle-orm';
+
+export function primaryId(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
+  return uuid().primaryKey().defaultRandom();
+}
+
+/** A moment, read and written as an ISO string. It has no default: the clock supplies it. */
+export const instant = customType<{ data: Instant; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});

@@ -1,0 +1,130 @@
+import {
+  CLOSE_UNAUTHORIZED,
+  HEARTBEAT_MS,
+  liveHelloSchema,
+  type LiveEvent,
+} from '@vetpractice/contract/live';
+import type { WebSocket } from 'ws';
+
+import type { Principal } from '../caller';
+import type { Context } from '../context';
+import type { Listener } from '../database/types';
+import type { Authenticate } from '../http/route';
+import type { Announcement, Topic } from './publish';
+
+const CLOSE_TRY_AGAIN = 1013;
+const HELLO_WITHIN_MS = 10_000;
+const SILENT_BEATS_ALLOWED = 3;
+
+interface Connection {
+  socket: WebSocket;
+  token: string;
+  topics: Topic[];
+  silentBeats: number;
+}
+
+function topicsOf(principal: Principal): Topic[] {
+  const session: Topic = `session:${principal.sessionId}`;
+  if (principal.kind === 'display') return [session, `display:${principal.practiceId}`];
+  return [
+    session,
+    `user:${principal.userId}`,
+    ...principal.links.map((link): Topic => `practice:${link.practiceId}`),
+    ...principal.clientIds.map((id): Topic => `client:${id}`),
+    ...principal.staffPracticeIds.map((id): Topic => `staff:${id}`),
+  ];
+}
+
+function tokenIn(frame: string): string {
+  try {
+    return liveHelloSchema.parse(JSON.parse(frame)).token;
+  } catch {
+    return '';
+  }
+}
+
+const frameOf = (event: LiveEvent): string => JSON.stringify(event);
+
+/** This process's open sockets. It hands each announcement to those that may hear it. */
+export class LiveHub implements Listener {
+  private readonly connections = new Set<Connection>();
+  private readonly byTopic = new Map<Topic, Set<Connection>>();
+  private readonly heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS).unref();
+
+  constructor(
+    private readonly context: Context,
+    private readonly authenticate: Authenticate,
+  ) {}
+
+  accept(socket: WebSocket): void {
+    const deadline = setTimeout(() => socket.close(CLOSE_TRY_AGAIN), HELLO_WITHIN_MS).unref();
+    socket.once('message', (frame) => {
+      clearTimeout(deadline);
+      const connection = { socket, token: tokenIn(String(frame)), topics: [], silentBeats: 0 };
+      this.connections.add(connection);
+      socket.on('pong', () => (connection.silentBeats = 0));
+      socket.once('close', () => {
+        this.connections.delete(connection);
+        this.subscribe(connection, []);
+      });
+      void this.admit(connection, { type: 'ready' });
+    });
+  }
+
+  readonly onMessage = (payload: string): void => {
+    const { to, event, recheck } = JSON.parse(payload) as Announcement;
+    const hearers = new Set(to.flatMap((topic) => [...(this.byTopic.get(topic) ?? [])]));
+    const frame = frameOf(event);
+    for (const connection of hearers) {
+      if (recheck) void this.admit(connection, event);
+      else connection.socket.send(frame);
+    }
+  };
+
+  /** The app refetches when it reconnects, and so finds whatever was missed. */
+  readonly onGap = (): void => {
+    for (const { socket } of this.connections) socket.close(CLOSE_TRY_AGAIN);
+  };
+
+  stop(): void {
+    clearInterval(this.heartbeat);
+  }
+
+  private async admit(connection: Connection, greeting: LiveEvent): Promise<void> {
+    const { socket, token } = connection;
+    try {
+      const principal = await this.authenticate(this.context, token);
+      if (!this.connections.has(connection)) return;
+      this.subscribe(connection, principal ? topicsOf(principal) : []);
+      if (principal) socket.send(frameOf(greeting));
+      else socket.close(CLOSE_UNAUTHORIZED);
+    } catch (err) {
+      this.context.log.warn({ err }, 'live channel could not check a token');
+      socket.close(CLOSE_TRY_AGAIN);
+    }
+  }
+
+  private subscribe(connection: Connection, topics: Topic[]): void {
+    for (const topic of connection.topics) {
+      const hearers = this.byTopic.get(topic);
+      hearers?.delete(connection);
+      if (hearers?.size === 0) this.byTopic.delete(topic);
+    }
+    connection.topics = topics;
+    for (const topic of topics) {
+      this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set()).add(connection));
+    }
+  }
+
+  private beat(): void {
+    const frame = frameOf({ type: 'heartbeat' });
+    for (const connection of this.connections) {
+      if (connection.silentBeats++ >= SILENT_BEATS_ALLOWED) connection.socket.terminate();
+      else if (connection.topics.length > 0) {
+        // The ping finds a dead phone; the frame lets the app, which sees no pings, find a dead server.
+        connection.socket.ping();
+        connection.socket.send(frame);
+      }
+    }
+  }
+}
