@@ -5,5 +5,6 @@ export * from './useLive';
 export * from './useNow';
 export * from './useOnline';
 export * from './useRead';
+export * from './useStableCallback';
 export * from './useStored';
 export * from './useWrite';

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/modal/showToast';
 import { errorCodeText } from '@/services/api';
 
 const isOnline = (): boolean => onlineManager.isOnline();
@@ -13,6 +13,6 @@ export function useOnline(): boolean {
 
 /** For an action that needs the server: offline it shows the toast and gives false. */
 export function requireOnline(): boolean {
-  if (!isOnline()) toast.error(errorCodeText('offline'), { id: 'offline' });
+  if (!isOnline()) showToast(errorCodeText('offline'), 'bad');
   return isOnline();
 }

@@ -1,7 +1,7 @@
 import type { Endpoint, EndpointReply } from '@vetpractice/contract/api';
 import { useCallback, useRef, useState } from 'react';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/modal/showToast';
 import { ApiError, callEndpoint, errorText, hasCode } from '@/services/api';
 import type { CallOptions, RequestArguments } from '@/services/api';
 import { refreshSubjects } from '@/services/queries';
@@ -49,7 +49,7 @@ export function useWrite<E extends Endpoint>(
         if (!(failure instanceof ApiError)) throw failure;
         // A conflict means that the screen was behind the server.
         if (failure.status === 409) refreshSubjects(endpoint.subjects ?? []);
-        if (!quiet || hasCode(failure, 'offline')) toast.error(errorText(failure));
+        if (!quiet || hasCode(failure, 'offline')) showToast(errorText(failure), 'bad');
         setError(failure);
         return { ok: false, error: failure };
       } finally {

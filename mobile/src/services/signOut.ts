@@ -7,5 +7,5 @@ import { endSession, useSession } from './session';
 export async function signOut(): Promise<void> {
   const { token } = useSession.getState();
   if (!token) return;
-  await Promise.allSettled([endSession(), callApi(endToken, {}, { token })]);
+  await Promise.allSettled([endSession(true), callApi(endToken, {}, { token })]);
 }

@@ -21,6 +21,6 @@ export function offlineError(): ApiError {
   return new ApiError(0, { code: 'offline', message: 'The server cannot be reached' });
 }
 
-export function hasCode(error: unknown, ...codes: string[]): error is ApiError {
+export function hasCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }

@@ -47,14 +47,14 @@ export async function restoreSession(): Promise<void> {
 export async function startSession(token: string, user: User): Promise<void> {
   await secrets.write(TOKEN_KEY, token);
   const mode = canUseMode(user, 'staff') ? 'staff' : 'owner';
-  useSession.setState({ known: true, token, user, mode, staffPracticeId: null });
+  useSession.setState({ ...NO_SESSION, known: true, token, user, mode });
 }
 
 /** Forgets the user on this device. `signOut` also tells the server. */
-export async function endSession(): Promise<void> {
+export async function endSession(leftByChoice = false): Promise<void> {
   const { user, token } = useSession.getState();
   if (!user) return;
-  useSession.setState(NO_SESSION);
+  useSession.setState({ ...NO_SESSION, leftByChoice });
 
   const forgetSignIn = async (): Promise<void> => {
     // Another browser tab may have signed in anew.

@@ -11,6 +11,8 @@ export interface Session {
   mode: Mode;
   /** The practice that staff of several have chosen. */
   staffPracticeId: string | null;
+  /** After a sign-out, as against a 401, the next user is not led back to the same page. */
+  leftByChoice: boolean;
 }
 
 export const NO_SESSION: Omit<Session, 'known'> = {
@@ -18,6 +20,7 @@ export const NO_SESSION: Omit<Session, 'known'> = {
   user: null,
   mode: 'owner',
   staffPracticeId: null,
+  leftByChoice: false,
 };
 
 export const useSession = create<Session>(() => ({ known: false, ...NO_SESSION }));

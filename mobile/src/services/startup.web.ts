@@ -1,0 +1,19 @@
+import { i18n } from '@/locales';
+
+/** Long enough for the first screen to have loaded what it needs. */
+const PRECACHE_AFTER_MS = 3000;
+
+function describePage(): void {
+  document.documentElement.lang = i18n.language;
+  document.title = i18n.t('app.name');
+}
+describePage();
+i18n.on('languageChanged', describePage);
+
+// Browsers have service workers only on https and localhost.
+if (!__DEV__ && 'serviceWorker' in navigator) {
+  setTimeout(() => {
+    // Offline it fails, and the next start tries again.
+    void Promise.allSettled([navigator.serviceWorker.register('/service-worker.js')]);
+  }, PRECACHE_AFTER_MS);
+}
