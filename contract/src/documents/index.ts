@@ -1,0 +1,5 @@
+export * from './answers';
+export * from './document';
+export * from './formFields';
+export * from './signature';
+export * from './templates';
