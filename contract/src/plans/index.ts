@@ -1,0 +1,2 @@
+export * from './planItem';
+export * from './rules';
