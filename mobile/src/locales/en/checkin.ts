@@ -1,3 +1,4 @@
 export const checkin = {
+  channels: { call: 'Your turn at the practice', reminder: 'Reminders', waiting: 'Waiting' },
   errors: {},
 };

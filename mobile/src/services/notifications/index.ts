@@ -1,0 +1,5 @@
+export * from './callVibration';
+export * from './notifier';
+export * from './permission';
+export type * from './types';
+export * from './useNotificationTaps';
