@@ -164,6 +164,32 @@ CREATE TABLE "practices" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "certificate_links" (
+	"pet_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "certificate_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "vaccinations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"injection_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"vaccine" text NOT NULL,
+	"product" text,
+	"batch" text NOT NULL,
+	"given_at" date NOT NULL,
+	"valid_until" date NOT NULL,
+	"vet_name" text NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"voided_by" uuid,
+	"voided_at" timestamp (3) with time zone,
+	"void_reason" text,
+	CONSTRAINT "vaccinations_given_while_valid" CHECK ("vaccinations"."given_at" <= "vaccinations"."valid_until"),
+	CONSTRAINT "vaccinations_voided_with_reason" CHECK (("vaccinations"."voided_at" is null) = ("vaccinations"."void_reason" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -201,6 +227,9 @@ ALTER TABLE "slot_templates" ADD CONSTRAINT "slot_templates_practice_id_practice
 ALTER TABLE "slots" ADD CONSTRAINT "slots_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificate_links" ADD CONSTRAINT "certificate_links_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_user_id_practice_id_index" ON "clients" USING btree ("user_id","practice_id");--> statement-breakpoint
 CREATE INDEX "clients_practice_id_name_id_index" ON "clients" USING btree ("practice_id","name","id");--> statement-breakpoint
 CREATE INDEX "invitations_practice_id_created_at_index" ON "invitations" USING btree ("practice_id","created_at");--> statement-breakpoint
@@ -220,4 +249,6 @@ CREATE INDEX "slot_templates_practice_id_index" ON "slot_templates" USING btree 
 CREATE INDEX "slots_practice_id_start_id_index" ON "slots" USING btree ("practice_id","start","id");--> statement-breakpoint
 CREATE INDEX "pets_client_id_index" ON "pets" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "pets_practice_id_name_id_index" ON "pets" USING btree ("practice_id","name","id");--> statement-breakpoint
+CREATE INDEX "vaccinations_pet_id_index" ON "vaccinations" USING btree ("pet_id");--> statement-breakpoint
+CREATE INDEX "vaccinations_practice_id_created_at_index" ON "vaccinations" USING btree ("practice_id","created_at");--> statement-breakpoint
 CREATE INDEX "outbox_run_at_index" ON "outbox" USING btree ("run_at");

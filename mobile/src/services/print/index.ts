@@ -1,0 +1,2 @@
+export * from './printout';
+export * from './sharePdf';
