@@ -1,12 +1,18 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { Endpoint, EndpointReply } from '@vetpractice/contract/api';
 import { useCallback, useRef, useState } from 'react';
 
 import { showToast } from '@/components/modal/showToast';
-import { ApiError, callEndpoint, errorText, hasCode } from '@/services/api';
+import { ApiError, callEndpoint, errorCodeText, errorText, hasCode } from '@/services/api';
 import type { CallOptions, RequestArguments } from '@/services/api';
 import { refreshSubjects } from '@/services/queries';
 
-import { requireOnline } from './useOnline';
+/** For an action that needs the server: offline it shows the toast and gives false. */
+export function requireOnline(): boolean {
+  const online = onlineManager.isOnline();
+  if (!online) showToast(errorCodeText('offline'), 'bad');
+  return online;
+}
 
 export interface WriteOptions {
   /** The screen shows `error` itself, so no toast. Being offline always gets its toast. */
