@@ -128,6 +128,38 @@ CREATE TABLE "slots" (
 	CONSTRAINT "slots_booked_within_capacity" CHECK ("slots"."booked" between 0 and "slots"."capacity")
 );
 --> statement-breakpoint
+CREATE TABLE "document_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"wording_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"skipped_reasons" text[] NOT NULL,
+	"sample" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "document_wordings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"template_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"fields" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"appointment_id" uuid NOT NULL,
+	"wording_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"answers" jsonb,
+	"signature" jsonb,
+	"submitted_at" timestamp (3) with time zone,
+	"signed_by" text,
+	"accepted_at" timestamp (3) with time zone,
+	"accepted_by" text
+);
+--> statement-breakpoint
 CREATE TABLE "pets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"practice_id" uuid NOT NULL,
@@ -225,6 +257,9 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_slot_id_slots_id_fk" FOR
 ALTER TABLE "closures" ADD CONSTRAINT "closures_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slot_templates" ADD CONSTRAINT "slot_templates_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_templates" ADD CONSTRAINT "document_templates_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_templates" ADD CONSTRAINT "document_templates_wording_id_document_wordings_id_fk" FOREIGN KEY ("wording_id") REFERENCES "public"."document_wordings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_wording_id_document_wordings_id_fk" FOREIGN KEY ("wording_id") REFERENCES "public"."document_wordings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificate_links" ADD CONSTRAINT "certificate_links_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -247,6 +282,8 @@ CREATE INDEX "appointments_present" ON "appointments" USING btree ("practice_id"
 CREATE INDEX "closures_practice_id_end_id_index" ON "closures" USING btree ("practice_id","end","id");--> statement-breakpoint
 CREATE INDEX "slot_templates_practice_id_index" ON "slot_templates" USING btree ("practice_id");--> statement-breakpoint
 CREATE INDEX "slots_practice_id_start_id_index" ON "slots" USING btree ("practice_id","start","id");--> statement-breakpoint
+CREATE INDEX "document_templates_practice_id_position_index" ON "document_templates" USING btree ("practice_id","position");--> statement-breakpoint
+CREATE INDEX "documents_appointment_id_index" ON "documents" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "pets_client_id_index" ON "pets" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "pets_practice_id_name_id_index" ON "pets" USING btree ("practice_id","name","id");--> statement-breakpoint
 CREATE INDEX "vaccinations_pet_id_index" ON "vaccinations" USING btree ("pet_id");--> statement-breakpoint
