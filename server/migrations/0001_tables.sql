@@ -266,7 +266,8 @@ ALTER TABLE "certificate_links" ADD CONSTRAINT "certificate_links_pet_id_pets_id
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_user_id_practice_id_index" ON "clients" USING btree ("user_id","practice_id");--> statement-breakpoint
-CREATE INDEX "clients_practice_id_name_id_index" ON "clients" USING btree ("practice_id","name","id");--> statement-breakpoint
+CREATE INDEX "clients_by_name" ON "clients" USING btree ("practice_id",searchable("name"),"id");--> statement-breakpoint
+CREATE INDEX "clients_search" ON "clients" USING gin (searchable(coalesce("name", '') || ' ' || coalesce("email", '') || ' ' || coalesce(translate("phone", ' +()/.-‐‑–—', ''), '')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "invitations_practice_id_created_at_index" ON "invitations" USING btree ("practice_id","created_at");--> statement-breakpoint
 CREATE INDEX "practice_links_practice_id_role_index" ON "practice_links" USING btree ("practice_id","role");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -286,6 +287,7 @@ CREATE INDEX "document_templates_practice_id_position_index" ON "document_templa
 CREATE INDEX "documents_appointment_id_index" ON "documents" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "pets_client_id_index" ON "pets" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "pets_practice_id_name_id_index" ON "pets" USING btree ("practice_id","name","id");--> statement-breakpoint
+CREATE INDEX "pets_search" ON "pets" USING gin (searchable(coalesce("name", '') || ' ' || coalesce(translate("microchip", ' +()/.-‐‑–—', ''), '') || ' ' || coalesce(translate("passport_number", ' +()/.-‐‑–—', ''), '')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "vaccinations_pet_id_index" ON "vaccinations" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "vaccinations_practice_id_created_at_index" ON "vaccinations" USING btree ("practice_id","created_at");--> statement-breakpoint
 CREATE INDEX "outbox_run_at_index" ON "outbox" USING btree ("run_at");

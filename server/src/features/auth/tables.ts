@@ -1,5 +1,6 @@
 import type { Language } from '@vetpractice/contract/api';
 import type { Role } from '@vetpractice/contract/auth';
+import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -12,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../../platform/database/columns';
+import { searchable, searchTextOf } from '../../platform/database/searchable';
 import { practices } from '../practice/tables';
 
 export const users = pgTable('users', {
@@ -44,6 +46,10 @@ export const practiceLinks = pgTable(
   ],
 );
 
+export function clientSearchText(table: Record<'name' | 'email' | 'phone', AnyColumn>): SQL {
+  return searchTextOf([table.name, table.email], [table.phone]);
+}
+
 /** An owner as one practice knows them. Pets, visits and bills belong to this, not to the account. */
 export const clients = pgTable(
   'clients',
@@ -61,7 +67,8 @@ export const clients = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.userId, table.practiceId),
-    index().on(table.practiceId, table.name, table.id),
+    index('clients_by_name').on(table.practiceId, searchable(table.name), table.id),
+    index('clients_search').using('gin', sql`${clientSearchText(table)} gin_trgm_ops`),
   ],
 );
 

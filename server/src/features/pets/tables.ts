@@ -1,9 +1,17 @@
 import type { Sex, Species } from '@vetpractice/contract/pets';
+import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../../platform/database/columns';
+import { searchTextOf } from '../../platform/database/searchable';
 import { clients } from '../auth/tables';
 import { practices } from '../practice/tables';
+
+export function petSearchText(
+  table: Record<'name' | 'microchip' | 'passportNumber', AnyColumn>,
+): SQL {
+  return searchTextOf([table.name], [table.microchip, table.passportNumber]);
+}
 
 export const pets = pgTable(
   'pets',
@@ -28,5 +36,9 @@ export const pets = pgTable(
     deletedAt: instant(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.clientId), index().on(table.practiceId, table.name, table.id)],
+  (table) => [
+    index().on(table.clientId),
+    index().on(table.practiceId, table.name, table.id),
+    index('pets_search').using('gin', sql`${petSearchText(table)} gin_trgm_ops`),
+  ],
 );

@@ -1,0 +1,49 @@
+import type { EndpointInput } from '@vetpractice/contract/api';
+import type { createPet as endpoint, Pet } from '@vetpractice/contract/pets';
+
+import { isStaffOf, practiceFor } from '../../platform/caller';
+import { transact, type CallerContext } from '../../platform/context';
+import { onlyRow } from '../../platform/database/results';
+import { ownerAndStaff, publishChange } from '../../platform/live/publish';
+import { InvalidField, notFound } from '../../platform/refusal';
+import { findClient } from '../auth/clients';
+import { checkBirthDate } from './checkBirthDate';
+import { findPet } from './findPet';
+import { pets } from './tables';
+
+type Body = EndpointInput<typeof endpoint>['body'];
+
+async function keeperOf(
+  context: CallerContext,
+  body: Body,
+): Promise<{ clientId: string; practiceId: string }> {
+  const { caller } = context;
+  const named = body.clientId ?? body.ownerId;
+  if (named && named !== caller.userId && !caller.clientIds.includes(named)) {
+    if (caller.staffPracticeIds.length === 0) throw notFound('Owner');
+    const practiceId = practiceFor(caller, 'staff', body.practiceId);
+    return { practiceId, clientId: (await findClient(context, practiceId, named)).id };
+  }
+  const own = caller.links.find((link) => link.clientId === named);
+  const practiceId = practiceFor(caller, 'linked', own?.practiceId ?? body.practiceId);
+  const clientId = caller.links.find((link) => link.practiceId === practiceId)?.clientId;
+  if (clientId) return { practiceId, clientId };
+  if (!isStaffOf(caller, practiceId)) throw notFound('Owner');
+  throw new InvalidField('clientId', 'owner_required', 'Say whose pet it is');
+}
+
+export function createPet(outer: CallerContext, body: Body): Promise<Pet> {
+  return transact(outer, async (context) => {
+    const { ownerId, ...fields } = body;
+    const keeper = await keeperOf(context, body);
+    await checkBirthDate(context, keeper.practiceId, fields);
+    const { id } = onlyRow(
+      await context.db
+        .insert(pets)
+        .values({ ...fields, ...keeper, createdAt: context.clock.now() })
+        .returning({ id: pets.id }),
+    );
+    await publishChange(context, ownerAndStaff(keeper), 'pet', id);
+    return findPet(context, id);
+  });
+}

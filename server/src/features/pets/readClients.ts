@@ -1,0 +1,60 @@
+import type { EndpointInput, Page } from '@vetpractice/contract/api';
+import type { Client, listClients as endpoint } from '@vetpractice/contract/pets';
+import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+
+import { practiceFor } from '../../platform/caller';
+import type { CallerContext } from '../../platform/context';
+import { keyset } from '../../platform/database/paging';
+import { searchable } from '../../platform/database/searchable';
+import { firstOrNotFound } from '../../platform/refusal';
+import { ownerIdColumn } from '../auth/clients';
+import { clients, users } from '../auth/tables';
+import { petsWhere } from './listPets';
+import { searchFor } from './search';
+import { pets } from './tables';
+
+const clientColumns = {
+  ...getTableColumns(clients),
+  ownerId: ownerIdColumn,
+  email: sql<string | null>`coalesce(${users.email}, ${clients.email})`,
+};
+
+/** A client of a practice where the caller works. */
+export async function readClient(context: CallerContext, id: string): Promise<Client> {
+  const rows = await context.db
+    .select(clientColumns)
+    .from(clients)
+    .leftJoin(users, eq(users.id, clients.userId))
+    .where(and(eq(clients.id, id), inArray(clients.practiceId, context.caller.staffPracticeIds)));
+  const client = firstOrNotFound(rows, 'Client');
+  return { ...client, pets: await petsWhere(context, eq(pets.clientId, id)) };
+}
+
+export async function listClients(
+  context: CallerContext,
+  query: EndpointInput<typeof endpoint>['query'],
+): Promise<Page<Client>> {
+  const practiceId = practiceFor(context.caller, 'staff', query.practiceId);
+  const sortName = searchable(clients.name);
+  const { after, order, limit, page } = keyset(query, 'asc', [sortName, clients.id]);
+  const { candidates, clientMatches, petMatches } = searchFor(query.q);
+  const rows = await context.db
+    .select({ client: clientColumns, sortName })
+    .from(clients)
+    .leftJoin(users, eq(users.id, clients.userId))
+    .where(and(eq(clients.practiceId, practiceId), candidates, clientMatches, after))
+    .orderBy(...order)
+    .limit(limit);
+  const { items, next } = page(rows, (row) => [row.sortName, row.client.id]);
+
+  const ids = items.map(({ client }) => client.id);
+  const theirs = and(inArray(pets.clientId, ids), isNull(pets.deletedAt), petMatches);
+  const found = await petsWhere(context, theirs);
+  return {
+    items: items.map(({ client }) => ({
+      ...client,
+      pets: found.filter((pet) => pet.clientId === client.id),
+    })),
+    next,
+  };
+}
