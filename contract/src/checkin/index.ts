@@ -1,0 +1,6 @@
+export * from './arrival';
+export * from './board';
+export * from './call';
+export * from './dayCode';
+export * from './display';
+export * from './queue';
