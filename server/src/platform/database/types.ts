@@ -1,7 +1,11 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
+interface Rows<Row> {
+  rows: Row[];
+}
+
 interface RawResult extends PgQueryResultHKT {
-  type: { rows: this['row'][] };
+  type: Rows<this['row']>;
 }
 
 /** Either engine, or a transaction on one. Raw `int8` differs between them: cast counts to `int`. */
