@@ -7,6 +7,7 @@ import { publishAccessChange } from '../../platform/live/publish';
 import { randomSecret } from '../../platform/secrets';
 import { createUser } from '../auth/createUser';
 import { practiceLinks, users } from '../auth/tables';
+import { addSampleTemplates } from '../documents/addSampleTemplates';
 import { practices } from './tables';
 
 export interface NewPractice {
@@ -66,6 +67,7 @@ export function createPractice(
     await db
       .insert(practiceLinks)
       .values({ userId, practiceId, role: 'staff', manager: true, createdAt });
+    await addSampleTemplates(tx, { id: practiceId, language });
     await publishAccessChange(tx, [`user:${userId}`]);
     return { practiceId, managerId: userId };
   });
