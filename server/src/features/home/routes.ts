@@ -1,3 +1,7 @@
-import type { Feature } from '../../platform/feature';
+import { getHome } from '@vetpractice/contract/home';
 
-export const homeFeature: Feature = { routes: [] };
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { readHome } from './readHome';
+
+export const homeFeature: Feature = { routes: [route(getHome, readHome)] };

@@ -1,4 +1,4 @@
-import type { EndpointInput, Page } from '@vetpractice/contract/api';
+import { MAX_PAGE_ROWS, type EndpointInput, type Page } from '@vetpractice/contract/api';
 import type { listPets as endpoint, Pet } from '@vetpractice/contract/pets';
 import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 
@@ -41,4 +41,8 @@ export async function listPets(context: CallerContext, query: Query): Promise<Pa
   const scope = scopeOf(context.caller, query);
   const condition = and(scope, isNull(pets.deletedAt), candidates, petMatches, after);
   return page(await petsWhere(context, condition, limit), (pet) => [pet.name, pet.id]);
+}
+
+export async function ownPets(context: CallerContext): Promise<Pet[]> {
+  return (await listPets(context, { mine: 'true', limit: MAX_PAGE_ROWS })).items;
 }

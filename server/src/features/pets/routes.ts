@@ -8,16 +8,16 @@ import { findPet } from './findPet';
 import { listPets } from './listPets';
 import { listClients, readClient } from './readClients';
 import { createClient, updateClient } from './saveClient';
-import { updatePet } from './updatePet';
+import { isIdentityLocked, updatePet } from './updatePet';
 
 export const petsFeature: Feature = {
   routes: [
     route(api.listPets, (context, { query }) => listPets(context, query)),
     route(api.createPet, (context, { body }) => createPet(context, body)),
-    route(api.getPet, async (context, { params }) => ({
-      ...(await findPet(context, params.id)),
-      identityLocked: false,
-    })),
+    route(api.getPet, async (context, { params }) => {
+      const pet = await findPet(context, params.id);
+      return { ...pet, identityLocked: await isIdentityLocked(context, pet) };
+    }),
     route(api.updatePet, (context, { params, body }) => updatePet(context, params.id, body)),
     route(api.deletePet, (context, { params }) => deletePet(context, params.id)),
     route(api.listClients, (context, { query }) => listClients(context, query)),

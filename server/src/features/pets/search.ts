@@ -25,7 +25,7 @@ function termsOf(typed: string): string[] {
 }
 
 function contains(text: SQL, term: string): SQL {
-  const anywhere = term.length >= TRIGRAM || /\d/.test(term);
+  const anywhere = term.replace(/(?<=[aou])e/gi, '').length >= TRIGRAM || /\d/.test(term);
   const part = anywhere ? sql`ltrim(${searchable(term)})` : searchable(term);
   return sql`${text} like '%' || ${part} || '%'`;
 }

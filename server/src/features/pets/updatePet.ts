@@ -1,12 +1,35 @@
-import type { Pet, PetFields } from '@vetpractice/contract/pets';
-import { eq } from 'drizzle-orm';
+import { changesIdentity, type Pet, type PetFields } from '@vetpractice/contract/pets';
+import { and, eq, isNull, lt } from 'drizzle-orm';
 
+import { isStaffOf } from '../../platform/caller';
 import { transact, type CallerContext } from '../../platform/context';
 import { hasChanges } from '../../platform/database/results';
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
+import { conflict, InvalidField } from '../../platform/refusal';
+import { isVaccinated } from '../vaccinations/isVaccinated';
+import { vaccinations } from '../vaccinations/tables';
 import { checkBirthDate } from './checkBirthDate';
 import { findPet } from './findPet';
+import { lockPet } from './lockPet';
 import { pets } from './tables';
+
+export async function isIdentityLocked(context: CallerContext, pet: Pet): Promise<boolean> {
+  return !isStaffOf(context.caller, pet.practiceId) && isVaccinated(context, pet.id);
+}
+
+async function checkBornInTime({ db }: CallerContext, pet: Pet, birthDate: string): Promise<void> {
+  const givenBeforeBirth = and(
+    eq(vaccinations.petId, pet.id),
+    isNull(vaccinations.voidedAt),
+    lt(vaccinations.givenAt, birthDate),
+  );
+  if ((await db.$count(vaccinations, givenBeforeBirth)) > 0) {
+    throw new InvalidField('birthDate', 'born_after_vaccination', 'The pet was vaccinated earlier');
+  }
+  if (pet.deceasedOn && pet.deceasedOn < birthDate) {
+    throw new InvalidField('birthDate', 'born_after_death', 'The pet died before this date');
+  }
+}
 
 export function updatePet(
   outer: CallerContext,
@@ -14,9 +37,16 @@ export function updatePet(
   changes: Partial<PetFields>,
 ): Promise<Pet> {
   return transact(outer, async (context) => {
-    const pet = await findPet(context, id);
+    const pet = await lockPet(context, id);
     if (!hasChanges(changes)) return pet;
     await checkBirthDate(context, pet.practiceId, changes);
+    if (changesIdentity(pet, changes) && (await isIdentityLocked(context, pet))) {
+      throw conflict(
+        'identity_locked',
+        'Only the practice can change the species, birth date or microchip of a vaccinated pet',
+      );
+    }
+    if (changes.birthDate) await checkBornInTime(context, pet, changes.birthDate);
     await context.db.update(pets).set(changes).where(eq(pets.id, id));
     await publishChange(context, ownerAndStaff(pet), 'pet', id);
     return findPet(context, id);

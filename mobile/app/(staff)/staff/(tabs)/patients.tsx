@@ -1,0 +1,1 @@
+export { PatientsScreen as default } from '@/features/pets/screens/PatientsScreen';
