@@ -160,6 +160,16 @@ CREATE TABLE "documents" (
 	"accepted_by" text
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"uploader_id" uuid,
+	"pet_id" uuid,
+	"staff_only" boolean DEFAULT false NOT NULL,
+	"mime" text NOT NULL,
+	"size" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"practice_id" uuid NOT NULL,
@@ -178,6 +188,17 @@ CREATE TABLE "pets" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plan_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"repeat_days" integer,
+	"state" text DEFAULT 'open' NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "practices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -194,6 +215,32 @@ CREATE TABLE "practices" (
 	"reasons" text[] NOT NULL,
 	"rooms" text[] NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "medical_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"date" date NOT NULL,
+	"file_id" uuid,
+	"text" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn_by" uuid,
+	"withdrawn_at" timestamp (3) with time zone,
+	CONSTRAINT "medical_records_fileId_unique" UNIQUE("file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "medications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"dose" text NOT NULL,
+	"frequency" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"withdrawn_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "certificate_links" (
@@ -260,8 +307,16 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_practice_id_practices_id_fk" FOREIGN K
 ALTER TABLE "document_templates" ADD CONSTRAINT "document_templates_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_templates" ADD CONSTRAINT "document_templates_wording_id_document_wordings_id_fk" FOREIGN KEY ("wording_id") REFERENCES "public"."document_wordings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_wording_id_document_wordings_id_fk" FOREIGN KEY ("wording_id") REFERENCES "public"."document_wordings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medical_records" ADD CONSTRAINT "medical_records_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medical_records" ADD CONSTRAINT "medical_records_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medical_records" ADD CONSTRAINT "medical_records_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medical_records" ADD CONSTRAINT "medical_records_withdrawn_by_users_id_fk" FOREIGN KEY ("withdrawn_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medications" ADD CONSTRAINT "medications_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificate_links" ADD CONSTRAINT "certificate_links_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -285,9 +340,14 @@ CREATE INDEX "slot_templates_practice_id_index" ON "slot_templates" USING btree 
 CREATE INDEX "slots_practice_id_start_id_index" ON "slots" USING btree ("practice_id","start","id");--> statement-breakpoint
 CREATE INDEX "document_templates_practice_id_position_index" ON "document_templates" USING btree ("practice_id","position");--> statement-breakpoint
 CREATE INDEX "documents_appointment_id_index" ON "documents" USING btree ("appointment_id");--> statement-breakpoint
+CREATE INDEX "files_pet_id_created_at_index" ON "files" USING btree ("pet_id","created_at");--> statement-breakpoint
+CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "pets_client_id_index" ON "pets" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "pets_practice_id_name_id_index" ON "pets" USING btree ("practice_id","name","id");--> statement-breakpoint
 CREATE INDEX "pets_search" ON "pets" USING gin (searchable(coalesce("name", '') || ' ' || coalesce(translate("microchip", ' +()/.-‐‑–—', ''), '') || ' ' || coalesce(translate("passport_number", ' +()/.-‐‑–—', ''), '')) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "plan_items_pet_id_state_due_at_index" ON "plan_items" USING btree ("pet_id","state","due_at");--> statement-breakpoint
+CREATE INDEX "medical_records_pet_id_date_created_at_id_index" ON "medical_records" USING btree ("pet_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "medications_pet_id_index" ON "medications" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "vaccinations_pet_id_index" ON "vaccinations" USING btree ("pet_id");--> statement-breakpoint
 CREATE INDEX "vaccinations_practice_id_created_at_index" ON "vaccinations" USING btree ("practice_id","created_at");--> statement-breakpoint
 CREATE INDEX "outbox_run_at_index" ON "outbox" USING btree ("run_at");

@@ -11,7 +11,11 @@ export function ownUpload({ caller }: CallerContext, url: string): SQL | undefin
 }
 
 export function uploadUnavailable(field: string): Error {
-  return new InvalidField(field, 'file_unavailable', 'The upload is gone or in use: upload it again');
+  return new InvalidField(
+    field,
+    'file_unavailable',
+    'The upload is gone or in use: upload it again',
+  );
 }
 
 /** From now on the file is read by whoever may see the pet. Gives its id. */

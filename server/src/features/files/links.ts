@@ -1,7 +1,11 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import type { EndpointInput, EndpointReply } from '@vetpractice/contract/api';
-import { fileUrlOf, type createFileLink, type downloadLinkedFile } from '@vetpractice/contract/files';
+import {
+  fileUrlOf,
+  type createFileLink,
+  type downloadLinkedFile,
+} from '@vetpractice/contract/files';
 import { addMs, MINUTE_MS } from '@vetpractice/contract/time';
 import { eq } from 'drizzle-orm';
 

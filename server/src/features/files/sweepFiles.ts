@@ -31,7 +31,8 @@ async function removeAbandoned(context: Context): Promise<void> {
     const partial = storedPath(context, name);
     const stats = await stat(partial).catch(() => undefined);
     // The file system stamps with the machine's clock, so that is the one to compare with.
-    if (stats && Date.now() - stats.mtimeMs > 2 * UPLOAD_IDLE_MS) await rm(partial, { force: true });
+    if (stats && Date.now() - stats.mtimeMs > 2 * UPLOAD_IDLE_MS)
+      await rm(partial, { force: true });
   }
 }
 

@@ -50,7 +50,13 @@ export function addRecord(
     const { id } = onlyRow(
       await db
         .insert(records)
-        .values({ ...fields, petId: pet.id, fileId, createdBy: caller.userId, createdAt: clock.now() })
+        .values({
+          ...fields,
+          petId: pet.id,
+          fileId,
+          createdBy: caller.userId,
+          createdAt: clock.now(),
+        })
         .returning({ id: records.id }),
     );
     await publishChange(context, ownerAndStaff(pet), 'record', id);
