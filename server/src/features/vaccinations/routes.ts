@@ -1,3 +1,43 @@
-import type { Feature } from '../../platform/feature';
+import {
+  addInjection,
+  addVaccination,
+  getCertificate,
+  getRecentEntries,
+  listOwnCertificates,
+  replaceVaccination,
+  replaceVerifyUrl,
+  voidVaccination,
+} from '@vetpractice/contract/vaccinations';
 
-export const vaccinationsFeature: Feature = { routes: [] };
+import { onlyRow } from '../../platform/database/results';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { ownCertificates, readCertificate } from './readCertificates';
+import { recentEntries } from './recentEntries';
+import { recordInjection } from './recordInjection';
+import { replaceLink } from './replaceLink';
+import { serveVerifyPage } from './verifyPage';
+import { replaceInjection, voidInjection } from './voidInjection';
+
+export const vaccinationsFeature: Feature = {
+  routes: [
+    route(addVaccination, async (context, { params, body: { vaccine, validUntil, ...vial } }) => {
+      const diseases = [{ vaccine, validUntil }];
+      return onlyRow(await recordInjection(context, params.id, { ...vial, diseases }));
+    }),
+    route(addInjection, async (context, { params, body }) => ({
+      items: await recordInjection(context, params.id, body),
+    })),
+    route(voidVaccination, async (context, { params, body }) => ({
+      items: await voidInjection(context, params.id, body.reason),
+    })),
+    route(replaceVaccination, async (context, { params, body }) => ({
+      items: await replaceInjection(context, params.id, body),
+    })),
+    route(getRecentEntries, (context, { params }) => recentEntries(context, params.id)),
+    route(getCertificate, (context, { params }) => readCertificate(context, params.id)),
+    route(listOwnCertificates, async (context) => ({ items: await ownCertificates(context) })),
+    route(replaceVerifyUrl, (context, { params }) => replaceLink(context, params.id)),
+  ],
+  pages: serveVerifyPage,
+};
