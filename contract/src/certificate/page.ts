@@ -53,15 +53,19 @@ function doseRow(dose: Vaccination | CertificateEntry, { language, date }: Reade
       </th>
       ${cell('batch', dose.batch)} ${cell('vetName', dose.vetName)}
       ${cell('givenAt', date(dose.givenAt))} ${cell('validUntil', date(dose.validUntil))}
-      ${'status' in dose &&
-      html`<td class="status">
-        <span class="pill ${dose.status}">${sign(dose.status)}${words.status[dose.status]}</span>
-      </td>`}
+      ${
+        'status' in dose &&
+        html`<td class="status">
+          <span class="pill ${dose.status}">${sign(dose.status)}${words.status[dose.status]}</span>
+        </td>`
+      }
     </tr>
-    ${travel &&
-    html`<tr class="travel">
-      <td colspan="6">${words.travelFrom.replace('{{date}}', date(travel))}</td>
-    </tr>`}
+    ${
+      travel &&
+      html`<tr class="travel">
+        <td colspan="6">${words.travelFrom.replace('{{date}}', date(travel))}</td>
+      </tr>`
+    }
   </tbody>`;
 }
 
@@ -126,12 +130,14 @@ export function certificatePage(certificate: Certificate, reader: Reader, qr?: H
           )}
         </dl>
       </section>
-      ${qr &&
-      html`<section class="verify">
-        <h2>${words.verify.title}</h2>
-        <div role="img" aria-label="${words.verify.code}">${qr}</div>
-        <p>${words.verify.how}</p>
-      </section>`}
+      ${
+        qr &&
+        html`<section class="verify">
+          <h2>${words.verify.title}</h2>
+          <div role="img" aria-label="${words.verify.code}">${qr}</div>
+          <p>${words.verify.how}</p>
+        </section>`
+      }
     </div>
     ${doseTable(certificate, 'current', reader)}
     <footer>

@@ -21,7 +21,9 @@ interface Row {
   dose: Dose | null;
 }
 
-type Statement = (db: Context['db']) => { execute(values: Record<string, unknown>): Promise<Row[]> };
+type Statement = (db: Context['db']) => {
+  execute(values: Record<string, unknown>): Promise<Row[]>;
+};
 
 function rowsWhere(name: string, condition: SQL | undefined): Statement {
   const { id, name: practiceName, address, phone, timezone } = practices;
