@@ -50,6 +50,11 @@ export const pets: typeof english = {
   deceased: 'Verstorben',
   deleted: 'Gelöscht',
   book: 'Termin buchen',
+  unlinked: {
+    title: 'Verbinden Sie sich mit Ihrer Praxis',
+    message: 'Bitten Sie Ihre Praxis um eine Einladung und geben Sie den Code in den Einstellungen ein.',
+    action: 'Code eingeben',
+  },
   segments: {
     label: 'Teile der Kartei',
     appointments: 'Termine',

@@ -48,6 +48,11 @@ export const pets = {
   deceased: 'Deceased',
   deleted: 'Deleted',
   book: 'Book appointment',
+  unlinked: {
+    title: 'Join your practice',
+    message: 'Ask your practice for an invitation, and enter its code in Settings.',
+    action: 'Enter a code',
+  },
   segments: {
     label: 'Parts of the record',
     appointments: 'Visits',
