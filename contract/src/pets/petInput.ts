@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { because, blankAsNull, optionalText, requiredText, withoutSeparators } from '../api';
+import { fileUrlSchema } from '../files';
 import { dateSchema, type CalendarDate } from '../time';
 import { sexSchema, speciesSchema, type Pet } from './pet';
 
@@ -25,8 +26,7 @@ export const petFieldsSchema = z.object({
   birthDate: blankAsNull(dateSchema).optional(),
   microchip: blankAsNull(microchipSchema).optional(),
   passportNumber: optionalText(40),
-  /** As `POST /files` returned it. */
-  photoUrl: optionalText(300),
+  photoUrl: fileUrlSchema.nullish(),
 });
 export type PetFields = z.output<typeof petFieldsSchema>;
 

@@ -7,6 +7,7 @@ import { onlyRow } from '../../platform/database/results';
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
 import { InvalidField, notFound } from '../../platform/refusal';
 import { findClient } from '../auth/clients';
+import { attachPetPhoto, preparePetPhoto } from '../files/petPhoto';
 import { checkBirthDate } from './checkBirthDate';
 import { findPet } from './findPet';
 import { pets } from './tables';
@@ -32,7 +33,8 @@ async function keeperOf(
   throw new InvalidField('clientId', 'owner_required', 'Say whose pet it is');
 }
 
-export function createPet(outer: CallerContext, body: Body): Promise<Pet> {
+export async function createPet(outer: CallerContext, body: Body): Promise<Pet> {
+  const photoUrl = await preparePetPhoto(outer, body.photoUrl);
   return transact(outer, async (context) => {
     const { ownerId, ...fields } = body;
     const keeper = await keeperOf(context, body);
@@ -40,9 +42,10 @@ export function createPet(outer: CallerContext, body: Body): Promise<Pet> {
     const { id } = onlyRow(
       await context.db
         .insert(pets)
-        .values({ ...fields, ...keeper, createdAt: context.clock.now() })
+        .values({ ...fields, ...keeper, photoUrl, createdAt: context.clock.now() })
         .returning({ id: pets.id }),
     );
+    await attachPetPhoto(context, id, photoUrl);
     await publishChange(context, ownerAndStaff(keeper), 'pet', id);
     return findPet(context, id);
   });

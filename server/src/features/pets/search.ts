@@ -48,7 +48,7 @@ export function searchFor(typed: string | undefined): Search {
   const [longest] = terms;
   if (!longest) return { candidates: sql`false` };
 
-  const query = new QueryBuilder();
+  const query = new QueryBuilder({ casing: 'snake_case' });
   const byOwner = query.select({ id: clients.id }).from(clients).where(inClient(longest));
   const byPet = query
     .select({ id: pets.clientId })

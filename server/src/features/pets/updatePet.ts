@@ -6,6 +6,7 @@ import { transact, type CallerContext } from '../../platform/context';
 import { hasChanges } from '../../platform/database/results';
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
 import { conflict, InvalidField } from '../../platform/refusal';
+import { attachPetPhoto, preparePetPhoto } from '../files/petPhoto';
 import { isVaccinated } from '../vaccinations/isVaccinated';
 import { vaccinations } from '../vaccinations/tables';
 import { checkBirthDate } from './checkBirthDate';
@@ -31,11 +32,14 @@ async function checkBornInTime({ db }: CallerContext, pet: Pet, birthDate: strin
   }
 }
 
-export function updatePet(
+export async function updatePet(
   outer: CallerContext,
   id: string,
-  changes: Partial<PetFields>,
+  fields: Partial<PetFields>,
 ): Promise<Pet> {
+  const before = await findPet(outer, id);
+  const photoUrl = await preparePetPhoto(outer, fields.photoUrl, before.photoUrl);
+  const changes = { ...fields, photoUrl };
   return transact(outer, async (context) => {
     const pet = await lockPet(context, id);
     if (!hasChanges(changes)) return pet;
@@ -48,6 +52,7 @@ export function updatePet(
     }
     if (changes.birthDate) await checkBornInTime(context, pet, changes.birthDate);
     await context.db.update(pets).set(changes).where(eq(pets.id, id));
+    await attachPetPhoto(context, id, photoUrl, pet.photoUrl);
     await publishChange(context, ownerAndStaff(pet), 'pet', id);
     return findPet(context, id);
   });

@@ -1,0 +1,59 @@
+import type { Pet } from '@vetpractice/contract/pets';
+import { wallClock } from '@vetpractice/contract/time';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonAvatar, PillButton, Text } from '@/components/common';
+import { Column, Inline } from '@/components/layout';
+import { PetPicture } from '@/features/pets/components/PetPicture';
+import { useFormat, useNow, useOnline, useUser } from '@/hooks';
+import { deviceOffsets } from '@/utils/clock';
+
+function partOfDay(time: string): 'morning' | 'afternoon' | 'evening' {
+  if (time >= '04:00' && time < '11:00') return 'morning';
+  return time >= '11:00' && time < '18:00' ? 'afternoon' : 'evening';
+}
+
+/** "Dr. Anna Berg" is greeted as Anna. */
+function firstName(name: string): string {
+  return name.split(/\s+/).find((word) => !word.endsWith('.')) ?? name;
+}
+
+/** `pet` stands for the household, once there is one to book for. */
+export function Greeting({ pet }: { pet: Pet | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name } = useUser();
+  const online = useOnline();
+  const now = useNow();
+  const { date, time } = wallClock(now, deviceOffsets(now));
+  return (
+    <Column gap="xxs">
+      <Inline gap="lg" wrap={false}>
+        {pet ? <PetPicture pet={pet} size={64} /> : <PersonAvatar name={name} size={64} />}
+        <Column fill gap="none">
+          <Text variant="secondary">{format.date(date, 'long')}</Text>
+          <Text variant="pageTitle">{t(`home.${partOfDay(time)}`, { name: firstName(name) })}</Text>
+        </Column>
+      </Inline>
+      {pet && (
+        <Inline>
+          <PillButton
+            outlined
+            icon="calendar-outline"
+            label={t('pets.book')}
+            disabled={!online}
+            onPress={() => router.push('/book')}
+          />
+          <PillButton
+            outlined
+            icon="shield-checkmark-outline"
+            label={t('pets.segments.vaccinations')}
+            onPress={() => router.push(`/pet/${pet.id}?tab=vaccinations`)}
+          />
+        </Inline>
+      )}
+    </Column>
+  );
+}
