@@ -60,11 +60,14 @@ export const appointmentSchema = z.object({
   checkedInAt: z.string().nullable(),
   waitLocation: waitLocationSchema.nullable(),
   queuePos: z.number().nullable(),
+  /** The planned length of the visits ahead in the queue. */
+  waitMinutes: z.number().nullable(),
   room: z.string().nullable(),
   callCount: z.number(),
   calledAt: z.string().nullable(),
   callSeenAt: z.string().nullable(),
   callAnsweredAt: z.string().nullable(),
+  callMailedAt: z.string().nullable(),
   createdAt: z.string(),
 });
 export type Appointment = z.infer<typeof appointmentSchema>;

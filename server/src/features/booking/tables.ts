@@ -1,12 +1,12 @@
 import type { AppointmentState, Move, WaitLocation } from '@vetpractice/contract/booking';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   boolean,
   check,
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -102,6 +102,7 @@ export const appointments = pgTable(
     calledAt: instant(),
     callSeenAt: instant(),
     callAnsweredAt: instant(),
+    callMailedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -124,10 +125,11 @@ export const appointments = pgTable(
 export const appointmentMoves = pgTable(
   'appointment_moves',
   {
-    id: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
     appointmentId: uuid()
       .notNull()
       .references(() => appointments.id),
+    /** Counts this appointment's moves from 0. */
+    position: integer().notNull(),
     move: text().$type<Move | 'book'>().notNull(),
     /** The state and the start that it led to. */
     state: text().$type<AppointmentState>().notNull(),
@@ -135,5 +137,5 @@ export const appointmentMoves = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     at: instant().notNull(),
   },
-  (table) => [index().on(table.appointmentId), index().on(table.userId)],
+  (table) => [primaryKey({ columns: [table.appointmentId, table.position] }), index().on(table.userId)],
 );

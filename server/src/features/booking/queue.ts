@@ -1,0 +1,40 @@
+import { QUEUE_HOURS } from '@vetpractice/contract/booking';
+import { addMs, HOUR_MS, type Instant } from '@vetpractice/contract/time';
+import { sql, type AnyColumn, type Placeholder, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { appointments } from './tables';
+
+type Visits = Record<'id' | 'state' | 'emergency' | 'start' | 'checkedInAt', AnyColumn>;
+
+/** Whoever checked in before this has left the queue. */
+export function queueSince(now: Instant): Instant {
+  return addMs(now, -QUEUE_HOURS * HOUR_MS);
+}
+
+export function isWaiting(visits: Visits, since: Instant | Placeholder): SQL {
+  return sql`(${visits.state} = 'checked_in' and ${visits.checkedInAt} >= ${since})`;
+}
+
+/** Emergencies first, then by the later of start and arrival, then by arrival. */
+function rank({ emergency, start, checkedInAt, id }: Visits): SQL {
+  return sql`(not ${emergency}, greatest(${start}, ${checkedInAt}), ${checkedInAt}, ${id})`;
+}
+
+const ahead = alias(appointments, 'ahead');
+
+/** `queuePos` and `waitMinutes`, for a query of `appointments`. */
+export function queueColumns(
+  since: Instant | Placeholder,
+): Record<'queuePos' | 'waitMinutes', SQL<number | null>> {
+  const overThoseAhead = (total: SQL): SQL<number | null> => sql`
+    case when ${isWaiting(appointments, since)} then (
+      select (${total})::int from ${appointments} as ahead
+      where ${ahead.practiceId} = ${appointments.practiceId}
+        and ${isWaiting(ahead, since)} and ${rank(ahead)} < ${rank(appointments)}
+    ) end`;
+  return {
+    queuePos: overThoseAhead(sql`count(*) + 1`),
+    waitMinutes: overThoseAhead(sql`coalesce(sum(${ahead.durationMin}), 0)`),
+  };
+}
