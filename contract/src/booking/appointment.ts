@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { documentSummarySchema } from '../documents';
 import { speciesSchema } from '../pets';
 
 export const APPOINTMENT_STATES = [
@@ -55,7 +56,7 @@ export const appointmentSchema = z.object({
   stateChangedAt: z.string(),
   /** Why it was declined or cancelled. */
   stateReason: z.string().nullable(),
-  pendingDocuments: z.array(z.object({ id: z.string(), title: z.string() })),
+  documents: z.array(documentSummarySchema),
   emergency: z.boolean(),
   checkedInAt: z.string().nullable(),
   waitLocation: waitLocationSchema.nullable(),

@@ -17,7 +17,7 @@ import { transact, type CallerContext, type Context } from '../../platform/conte
 import { onlyRow } from '../../platform/database/results';
 import { ownerAndStaff, publishChange, type Topic } from '../../platform/live/publish';
 import { conflict, firstOrNotFound, forbidden } from '../../platform/refusal';
-import { documentRequests } from '../documents/tables';
+import { removePendingDocuments } from '../documents/visitDocuments';
 import { toPractice } from '../practice/readPractice';
 import { practices } from '../practice/tables';
 import { mailOwner } from './appointmentMail';
@@ -117,11 +117,7 @@ export async function writeMove(
   // No move starts from a released state, so this happens once.
   if (isOneOf(state, RELEASED_STATES)) {
     if (row.slotId) await freePlace(context, row.slotId);
-    await db
-      .delete(documentRequests)
-      .where(
-        and(eq(documentRequests.appointmentId, row.id), eq(documentRequests.state, 'pending')),
-      );
+    await removePendingDocuments(context, [row.id]);
   }
   await mailOwner(context, row, move);
   await publishChange(context, ownerAndStaff(row), 'appointment', row.id);

@@ -1,16 +1,40 @@
+import type { Actor, SlotRefusal } from '@vetpractice/contract/booking';
+import type { Instant } from '@vetpractice/contract/time';
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { onlyRow } from '../../platform/database/results';
 import { publishChange } from '../../platform/live/publish';
 import { enqueue } from '../../platform/outbox/jobs';
+import { Refusal } from '../../platform/refusal';
 import { publishSlotsJob } from './publishSlots';
-import { slots } from './tables';
+import { appointments, slots } from './tables';
 
 export type SlotRow = typeof slots.$inferSelect;
 
 export const hasFreePlace = sql`(
   ${slots.booked} < ${slots.capacity} and not ${slots.withdrawn} and not ${slots.closed})`;
+
+/** Spelt out, so that a prepared statement can use the partial index with the same condition. */
+export const holdsPlace = sql`${appointments.state} not in ('declined', 'cancelled')`;
+
+const REFUSALS: Record<SlotRefusal, string> = {
+  slot_taken: 'Slot just taken',
+  slot_closed: 'This slot is no longer offered',
+  slot_begun: 'This slot has already begun',
+  already_booked: 'This pet already has an appointment in that slot',
+};
+
+export function slotRefusal(slot: SlotRow, actor: Actor, now: Instant): SlotRefusal | null {
+  if (slot.withdrawn || slot.closed) return 'slot_closed';
+  if (actor === 'owner' && slot.start <= now) return 'slot_begun';
+  return slot.booked < slot.capacity ? null : 'slot_taken';
+}
+
+/** Clients read 409 as "Slot just taken", so the other refusals are 422. */
+export function refuseSlot(code: SlotRefusal): Refusal {
+  return new Refusal(code === 'slot_taken' ? 409 : 422, code, REFUSALS[code]);
+}
 
 /** Whoever needs several slots takes them in the order of their ids, so that none deadlock. */
 export function lockSlots({ db }: Context, ids: string[]): Promise<SlotRow[]> {

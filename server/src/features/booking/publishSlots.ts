@@ -9,18 +9,23 @@ import { readPractice } from '../practice/readPractice';
 import { practices } from '../practice/tables';
 import { closures, slots, slotTemplates } from './tables';
 
-/** One change to a practice's hours, slots or closures at a time. Bookings go on meanwhile. */
+/** One change to a practice's hours, slots or closures at a time. */
+export async function lockCalendar({ db }: Context, practiceId: string): Promise<void> {
+  await db
+    .select({ id: practices.id })
+    .from(practices)
+    .where(eq(practices.id, practiceId))
+    .for('no key update');
+}
+
+/** Runs `edit`, then makes the slots match the hours and closures as they are after it. */
 export function editCalendar<C extends Context, Result>(
   outer: C,
   practiceId: string,
   edit: (context: C) => Promise<Result>,
 ): Promise<Result> {
   return transact(outer, async (context) => {
-    await context.db
-      .select({ id: practices.id })
-      .from(practices)
-      .where(eq(practices.id, practiceId))
-      .for('no key update');
+    await lockCalendar(context, practiceId);
     const result = await edit(context);
     await bringSlotsInStep(context, practiceId);
     return result;

@@ -6,7 +6,7 @@ import type { CallerContext, Context } from '../../platform/context';
 import { firstOrNotFound } from '../../platform/refusal';
 import { ownerIdColumn } from '../auth/clients';
 import { clients } from '../auth/tables';
-import { documentRequests } from '../documents/tables';
+import { documentSummariesOf } from '../documents/visitDocuments';
 import { pets } from '../pets/tables';
 import { queueColumns, queueSince } from './queue';
 import { appointments } from './tables';
@@ -21,15 +21,6 @@ export const partyColumns = {
   ownerPhone: clients.phone,
   ownerHasApp: sql<boolean>`${clients.userId} is not null`,
 };
-
-/** An aggregate over document rows. */
-export const documentTitles = sql`coalesce(
-  json_agg(json_build_object('id', id, 'title', title) order by position), '[]')`;
-
-const pendingDocuments = sql<Appointment['pendingDocuments']>`(
-  select ${documentTitles} from ${documentRequests}
-  where ${documentRequests.appointmentId} = ${appointments.id}
-    and ${documentRequests.state} = 'pending')`;
 
 interface Selection {
   /** Over `appointments`, `pets` and `clients`. */
@@ -48,7 +39,7 @@ export function readAppointments(
       ...getTableColumns(appointments),
       ...partyColumns,
       ...queueColumns(queueSince(clock.now())),
-      pendingDocuments,
+      documents: documentSummariesOf(appointments.id),
     })
     .from(appointments)
     .innerJoin(pets, eq(pets.id, appointments.petId))
