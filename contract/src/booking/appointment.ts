@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { documentSummarySchema } from '../documents';
 import { speciesSchema } from '../pets';
 
 export const APPOINTMENT_STATES = [
@@ -56,7 +55,7 @@ export const appointmentSchema = z.object({
   stateChangedAt: z.string(),
   /** Why it was declined or cancelled. */
   stateReason: z.string().nullable(),
-  documents: z.array(documentSummarySchema),
+  pendingDocuments: z.array(z.object({ id: z.string(), title: z.string() })),
   emergency: z.boolean(),
   checkedInAt: z.string().nullable(),
   waitLocation: waitLocationSchema.nullable(),

@@ -10,13 +10,13 @@ import { queryFailure } from '../../platform/database/results';
 import { LIVE_CHANNEL } from '../../platform/live/publish';
 import { firstOrNotFound, notFound, Refusal } from '../../platform/refusal';
 import { clients } from '../auth/tables';
-import { documentSummariesOf, sendDocuments } from '../documents/visitDocuments';
+import { sendDocuments } from '../documents/visitDocuments';
 import { findPet } from '../pets/findPet';
 import { pets } from '../pets/tables';
 import { readPractice } from '../practice/readPractice';
 import { appointmentMailJob } from './appointmentMail';
 import { hasFreePlace, holdsPlace, refuseSlot, slotRefusal } from './places';
-import { partyColumns, readAppointments } from './readAppointments';
+import { partyColumns, pendingTitles, readAppointments } from './readAppointments';
 import { appointments, ONE_PLACE_A_PET, slots } from './tables';
 
 type BookingInput = z.output<typeof bookingInputSchema>;
@@ -68,18 +68,18 @@ const STEPS = {
 
 const made = alias(appointments, 'made');
 
+// Drizzle selects plain columns only from a table that it joined itself.
+const madeColumns = Object.fromEntries(
+  Object.entries(getTableColumns(made)).map(([key, column]) => [key, sql`${column}`.mapWith(column)]),
+);
+
 const bookingStatement = prepared('book_slot', (db) =>
   db
     .with(...Object.entries(STEPS).map(([name, step]) => db.$with(name, {}).as(step)))
     .select({
-      ...Object.fromEntries(
-        Object.entries(getTableColumns(made)).map(([key, column]) => [
-          key,
-          sql`${column}`.mapWith(column),
-        ]),
-      ),
+      ...madeColumns,
       ...partyColumns,
-      documents: documentSummariesOf(made.id, 'sent'),
+      pendingDocuments: pendingTitles(sql`sent`, made.id),
       queuePos: sql<null>`null`,
       waitMinutes: sql<null>`null`,
       toldParties: announce(
@@ -95,7 +95,7 @@ const bookingStatement = prepared('book_slot', (db) =>
 );
 
 /** Takes the place and writes all that follows from it in one statement, or does nothing. */
-async function tryBooking(
+async function  tryBooking(
   { db, clock, caller }: CallerContext,
   { note = null, ...input }: BookingInput,
 ): Promise<Appointment | undefined> {

@@ -5,16 +5,15 @@ import {
   type listSlots,
   type Slot,
 } from '@vetpractice/contract/booking';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
 
 import { practiceFor } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
-import { keyset, readCursor } from '../../platform/database/paging';
+import { keyset } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
+import type { Db } from '../../platform/database/types';
 import { hasFreePlace } from './places';
 import { slots } from './tables';
-
-const NO_ID = '00000000-0000-0000-0000-000000000000';
 
 const practiceId = sql.placeholder('practiceId');
 const now = sql.placeholder('now');
@@ -26,8 +25,13 @@ const dawnOf = (date: SQL): SQL => sql`((${date})::timestamp at time zone ${zone
 const firstDay = sql`coalesce(${sql.placeholder('from')}::date, (${now}::timestamptz at time zone ${zone})::date)`;
 const lastDay = sql`coalesce(${sql.placeholder('to')}::date, ${firstDay} + ${MAX_RANGE_DAYS - 1}::int)`;
 
-const freeSlots = prepared('free_slots', (db) =>
-  db
+interface Statement {
+  execute(values: Record<string, unknown>): Promise<Slot[]>;
+  prepare(name: string): Pick<Statement, 'execute'>;
+}
+
+function selectFreeSlots(db: Db, after?: SQL): Statement {
+  return db
     .select({
       id: slots.id,
       practiceId: slots.practiceId,
@@ -39,28 +43,25 @@ const freeSlots = prepared('free_slots', (db) =>
     })
     .from(slots)
     .where(
-      sql`${isFree} and ${slots.start} >= ${dawnOf(firstDay)}
-        and ${slots.start} < ${dawnOf(sql`${lastDay} + 1`)}
-        and (${slots.start}, ${slots.id})
-          > (${sql.placeholder('afterStart')}::timestamptz, ${sql.placeholder('afterId')}::uuid)`,
+      and(isFree, gte(slots.start, dawnOf(firstDay)), lt(slots.start, dawnOf(sql`${lastDay} + 1`)), after),
     )
     .orderBy(slots.start, slots.id)
-    .limit(sql.placeholder('limit')),
-);
+    .limit(sql.placeholder('limit'));
+}
+
+const firstPage = prepared('free_slots', selectFreeSlots);
 
 export async function listFreeSlots(
   { db, clock, caller }: CallerContext,
   { query }: EndpointInput<typeof listSlots>,
 ): Promise<Page<Slot>> {
-  const { limit, page } = keyset(query, 'asc', [slots.start, slots.id]);
-  const [afterStart, afterId] = query.cursor ? readCursor(query.cursor, 2) : [clock.now(), NO_ID];
-  const rows = await freeSlots(db).execute({
+  const { after, limit, page } = keyset(query, 'asc', [slots.start, slots.id]);
+  const statement = after ? selectFreeSlots(db, after) : firstPage(db);
+  const rows = await statement.execute({
     practiceId: practiceFor(caller, 'linked', query.practiceId),
     now: clock.now(),
     from: query.from ?? null,
     to: query.to ?? null,
-    afterStart,
-    afterId,
     limit,
   });
   return page(rows, ({ start, id }) => [start, id]);

@@ -1,12 +1,12 @@
 import type { Appointment } from '@vetpractice/contract/booking';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { visibleTo } from '../../platform/caller';
 import type { CallerContext, Context } from '../../platform/context';
 import { firstOrNotFound } from '../../platform/refusal';
 import { ownerIdColumn } from '../auth/clients';
 import { clients } from '../auth/tables';
-import { documentSummariesOf } from '../documents/visitDocuments';
+import { documents } from '../documents/tables';
 import { pets } from '../pets/tables';
 import { queueColumns, queueSince } from './queue';
 import { appointments } from './tables';
@@ -21,6 +21,14 @@ export const partyColumns = {
   ownerPhone: clients.phone,
   ownerHasApp: sql<boolean>`${clients.userId} is not null`,
 };
+
+/** A column with the documents in `source` that an appointment still has to sign. */
+export function pendingTitles(source: SQLWrapper, appointmentId: SQLWrapper): SQL<Appointment['pendingDocuments']> {
+  return sql`(
+    select coalesce(json_agg(json_build_object('id', d.id, 'title', w.title) order by d.position), '[]')
+    from ${source} d join document_wordings w on w.id = d.wording_id
+    where d.appointment_id = ${appointmentId} and d.state = 'pending')`;
+}
 
 interface Selection {
   /** Over `appointments`, `pets` and `clients`. */
@@ -39,7 +47,7 @@ export function readAppointments(
       ...getTableColumns(appointments),
       ...partyColumns,
       ...queueColumns(queueSince(clock.now())),
-      documents: documentSummariesOf(appointments.id),
+      pendingDocuments: pendingTitles(documents, appointments.id),
     })
     .from(appointments)
     .innerJoin(pets, eq(pets.id, appointments.petId))
