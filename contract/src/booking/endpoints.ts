@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { emptyBody, endpoint, idParams, idSchema, listOf, optionalText } from '../api';
-import { pageQuery, requiredText } from '../api';
+import { emptyBody, endpoint, idParams, idSchema, listOf, optionalText , pageQuery, requiredText } from '../api';
 import { documentRequestSchema } from '../documents';
 import { appointmentSchema, appointmentStateSchema } from './appointment';
 import { MOVES, type Move } from './moves';

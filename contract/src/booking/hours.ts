@@ -30,7 +30,9 @@ export const weekdaySchema = z.int().min(1).max(7);
 export const openingSchema = z
   .object({
     from: timeOfDaySchema,
-    to: timeOfDaySchema.or(z.literal(END_OF_DAY)).overwrite((to) => (to === '00:00' ? END_OF_DAY : to)),
+    to: timeOfDaySchema
+      .or(z.literal(END_OF_DAY))
+      .overwrite((to) => (to === '00:00' ? END_OF_DAY : to)),
     durationMin: durationSchema,
     capacity: capacitySchema,
   })

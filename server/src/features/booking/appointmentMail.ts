@@ -11,7 +11,8 @@ import { pets } from '../pets/tables';
 import { practices } from '../practice/tables';
 import { appointments } from './tables';
 
-type News = Extract<AppointmentState, 'requested' | 'confirmed' | 'declined' | 'cancelled'> | 'moved';
+type News =
+  Extract<AppointmentState, 'requested' | 'confirmed' | 'declined' | 'cancelled'> | 'moved';
 
 /** What was true when the news arose; the rest is read when the mail is written. */
 interface Notice {

@@ -22,7 +22,8 @@ async function readyToBook(capacity = 1) {
     const owner = await practice.owner({ phone: '0171 5550123' });
     const pet = await owner.call(createPet, { body: { name: 'Bruno', species: 'dog' } });
     const body = { petId: pet.id, slotId: slot.id, reason: usualReason(practice) };
-    const book = (changes = {}) => owner.attempt(bookAppointment, { body: { ...body, ...changes } });
+    const book = (changes = {}) =>
+      owner.attempt(bookAppointment, { body: { ...body, ...changes } });
     return { owner, pet, body, book };
   }
   const booked = async () =>
@@ -53,9 +54,9 @@ test('a booking takes the place, sends four documents, and tells owner and staff
     'history_form pending',
   ]);
   expect((await owner.call(listSlots, { query: {} })).items).toEqual([]);
-  expect((await practice.manager.call(listAppointmentMoves, { params: made, query: {} })).items).toMatchObject([
-    { move: 'book', by: 'Anna Berg', at: '2027-01-11T08:00:00.000Z' },
-  ]);
+  expect(
+    (await practice.manager.call(listAppointmentMoves, { params: made, query: {} })).items,
+  ).toMatchObject([{ move: 'book', by: 'Anna Berg', at: '2027-01-11T08:00:00.000Z' }]);
 
   await desk.waitFor({ subject: 'appointment', id: made.id });
   await desk.waitFor({ subject: 'slot' });
@@ -86,13 +87,16 @@ test('of 20 owners who book the last place at once, one gets it', async () => {
   expect(documents).toHaveLength(4);
 });
 
-test.each([1, 3])('the same booking sent again makes one appointment (capacity %i)', async (capacity) => {
-  const { book, booked } = await readyToBook(capacity);
-  const replies = [...(await Promise.all([book(), book(), book(), book()])), await book()];
-  expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 201]);
-  expect(new Set(replies.map(({ body }) => body.id)).size).toBe(1);
-  expect(await booked()).toBe(1);
-});
+test.each([1, 3])(
+  'the same booking sent again makes one appointment (capacity %i)',
+  async (capacity) => {
+    const { book, booked } = await readyToBook(capacity);
+    const replies = [...(await Promise.all([book(), book(), book(), book()])), await book()];
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 201]);
+    expect(new Set(replies.map(({ body }) => body.id)).size).toBe(1);
+    expect(await booked()).toBe(1);
+  },
+);
 
 test('each refusal names its cause and takes no place', async () => {
   const { practice, owner, pet, book, booked, newOwner } = await readyToBook();
@@ -110,7 +114,9 @@ test('each refusal names its cause and takes no place', async () => {
   expect(await answer({ note: 'x'.repeat(501) })).toBe('400 invalid_input');
   expect(await answer({ slotId: begun.id })).toBe('422 slot_begun');
   expect(await answer({ slotId: withdrawn.id })).toBe('422 slot_closed');
-  expect(await answer({ slotId: (await publishSlot(await world.practice())).id })).toBe('404 not_found');
+  expect(await answer({ slotId: (await publishSlot(await world.practice())).id })).toBe(
+    '404 not_found',
+  );
   expect(await answer({ petId: (await newOwner()).pet.id })).toBe('404 not_found');
   expect(await answer({ petId: deleted.id })).toBe('404 not_found');
   await world.sql(`update pets set deceased_on = '2027-01-10' where id = $1`, [pet.id]);

@@ -70,7 +70,10 @@ const made = alias(appointments, 'made');
 
 // Drizzle selects plain columns only from a table that it joined itself.
 const madeColumns = Object.fromEntries(
-  Object.entries(getTableColumns(made)).map(([key, column]) => [key, sql`${column}`.mapWith(column)]),
+  Object.entries(getTableColumns(made)).map(([key, column]) => [
+    key,
+    sql`${column}`.mapWith(column),
+  ]),
 );
 
 const bookingStatement = prepared('book_slot', (db) =>
@@ -95,7 +98,7 @@ const bookingStatement = prepared('book_slot', (db) =>
 );
 
 /** Takes the place and writes all that follows from it in one statement, or does nothing. */
-async function  tryBooking(
+async function tryBooking(
   { db, clock, caller }: CallerContext,
   { note = null, ...input }: BookingInput,
 ): Promise<Appointment | undefined> {
@@ -114,7 +117,11 @@ async function  tryBooking(
 /** After a booking that wrote nothing: the appointment that the pet already has, or the refusal. */
 async function heldOrRefused(context: CallerContext, input: BookingInput): Promise<Appointment> {
   const pet = await findPet(context, input.petId);
-  const where = and(eq(appointments.slotId, input.slotId), eq(appointments.petId, pet.id), holdsPlace);
+  const where = and(
+    eq(appointments.slotId, input.slotId),
+    eq(appointments.petId, pet.id),
+    holdsPlace,
+  );
   const [held] = await readAppointments(context, { where, limit: 1 });
   if (held) return held;
 

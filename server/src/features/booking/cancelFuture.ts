@@ -33,7 +33,10 @@ export function cancelAll(
       .where(and(where, isPlanned))
       .orderBy(appointments.id)
       .for('no key update');
-    await lockSlots(context, rows.flatMap((row) => row.slotId ?? []));
+    await lockSlots(
+      context,
+      rows.flatMap((row) => row.slotId ?? []),
+    );
     for (const row of rows) await writeMove(context, row, 'cancel', userId, { stateReason });
     return rows.length;
   });
@@ -48,7 +51,10 @@ export function cancelFutureAppointments(
   return cancelAll(context, futureOf(whose, context.clock.now()), byUserId);
 }
 
-export async function hasFutureAppointment({ db, clock }: Context, petId: string): Promise<boolean> {
+export async function hasFutureAppointment(
+  { db, clock }: Context,
+  petId: string,
+): Promise<boolean> {
   const present = inArray(appointments.state, PRESENT_STATES);
   const ahead = and(eq(appointments.petId, petId), gt(appointments.start, clock.now()));
   return (await db.$count(appointments, and(ahead, or(isPlanned, present)))) > 0;

@@ -43,7 +43,12 @@ function selectFreeSlots(db: Db, after?: SQL): Statement {
     })
     .from(slots)
     .where(
-      and(isFree, gte(slots.start, dawnOf(firstDay)), lt(slots.start, dawnOf(sql`${lastDay} + 1`)), after),
+      and(
+        isFree,
+        gte(slots.start, dawnOf(firstDay)),
+        lt(slots.start, dawnOf(sql`${lastDay} + 1`)),
+        after,
+      ),
     )
     .orderBy(slots.start, slots.id)
     .limit(sql.placeholder('limit'));

@@ -23,7 +23,10 @@ export const partyColumns = {
 };
 
 /** A column with the documents in `source` that an appointment still has to sign. */
-export function pendingTitles(source: SQLWrapper, appointmentId: SQLWrapper): SQL<Appointment['pendingDocuments']> {
+export function pendingTitles(
+  source: SQLWrapper,
+  appointmentId: SQLWrapper,
+): SQL<Appointment['pendingDocuments']> {
   return sql`(
     select coalesce(json_agg(json_build_object('id', d.id, 'title', w.title) order by d.position), '[]')
     from ${source} d join document_wordings w on w.id = d.wording_id

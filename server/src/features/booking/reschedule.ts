@@ -18,7 +18,11 @@ export function reschedule(outer: CallerContext, id: string, slotId: string): Pr
     const both = await lockSlots(context, row.slotId ? [row.slotId, slotId] : [slotId]);
     const slot = both.find((each) => each.id === slotId && each.practiceId === row.practiceId);
     if (!slot) throw notFound('Slot');
-    const ownPlace = and(eq(appointments.slotId, slotId), eq(appointments.petId, row.petId), holdsPlace);
+    const ownPlace = and(
+      eq(appointments.slotId, slotId),
+      eq(appointments.petId, row.petId),
+      holdsPlace,
+    );
     if (await context.db.$count(appointments, ownPlace)) throw refuseSlot('already_booked');
     const refusal = slotRefusal(slot, actor, now);
     if (refusal) throw refuseSlot(refusal);

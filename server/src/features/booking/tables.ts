@@ -137,5 +137,8 @@ export const appointmentMoves = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     at: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.appointmentId, table.position] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.appointmentId, table.position] }),
+    index().on(table.userId),
+  ],
 );

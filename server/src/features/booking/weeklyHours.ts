@@ -55,7 +55,10 @@ export function addHours(
     const same = items.find((each) => sameHours(each, body));
     if (same) return same;
     if (items.length >= MAX_SLOT_TEMPLATES) {
-      throw conflict('too_many_hours', `A practice has at most ${MAX_SLOT_TEMPLATES} slot templates`);
+      throw conflict(
+        'too_many_hours',
+        `A practice has at most ${MAX_SLOT_TEMPLATES} slot templates`,
+      );
     }
     const values = { ...body, practiceId };
     return onlyRow(await context.db.insert(slotTemplates).values(values).returning());
@@ -68,7 +71,11 @@ export async function changeHours(
 ): Promise<SlotTemplate> {
   const { id, practiceId } = await findTemplate(context, params.id);
   return editCalendar(context, practiceId, async ({ db }) => {
-    const rows = await db.update(slotTemplates).set(body).where(eq(slotTemplates.id, id)).returning();
+    const rows = await db
+      .update(slotTemplates)
+      .set(body)
+      .where(eq(slotTemplates.id, id))
+      .returning();
     return firstOrNotFound(rows, 'Slot template');
   });
 }
