@@ -6,6 +6,8 @@ CREATE TABLE "clients" (
 	"phone" text,
 	"email" text,
 	"address" text,
+	"sort_name" text GENERATED ALWAYS AS (searchable("clients"."name")) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (searchable(coalesce("clients"."name", '') || ' ' || coalesce("clients"."email", '') || ' ' || coalesce(translate("clients"."phone", ' +()/.-‐‑–—', ''), ''))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -185,6 +187,7 @@ CREATE TABLE "pets" (
 	"microchip" text,
 	"passport_number" text,
 	"photo_url" text,
+	"search_text" text GENERATED ALWAYS AS (searchable(coalesce("pets"."name", '') || ' ' || coalesce(translate("pets"."microchip", ' +()/.-‐‑–—', ''), '') || ' ' || coalesce(translate("pets"."passport_number", ' +()/.-‐‑–—', ''), ''))) STORED,
 	"deceased_on" date,
 	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -323,8 +326,8 @@ ALTER TABLE "certificate_links" ADD CONSTRAINT "certificate_links_pet_id_pets_id
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_user_id_practice_id_index" ON "clients" USING btree ("user_id","practice_id");--> statement-breakpoint
-CREATE INDEX "clients_by_name" ON "clients" USING btree ("practice_id",searchable("name"),"id");--> statement-breakpoint
-CREATE INDEX "clients_search" ON "clients" USING gin (searchable(coalesce("name", '') || ' ' || coalesce("email", '') || ' ' || coalesce(translate("phone", ' +()/.-‐‑–—', ''), '')) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "clients_by_name" ON "clients" USING btree ("practice_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "clients_search" ON "clients" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "invitations_practice_id_created_at_index" ON "invitations" USING btree ("practice_id","created_at");--> statement-breakpoint
 CREATE INDEX "practice_links_practice_id_role_index" ON "practice_links" USING btree ("practice_id","role");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -345,7 +348,7 @@ CREATE INDEX "files_pet_id_created_at_index" ON "files" USING btree ("pet_id","c
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "pets_client_id_index" ON "pets" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "pets_practice_id_name_id_index" ON "pets" USING btree ("practice_id","name","id");--> statement-breakpoint
-CREATE INDEX "pets_search" ON "pets" USING gin (searchable(coalesce("name", '') || ' ' || coalesce(translate("microchip", ' +()/.-‐‑–—', ''), '') || ' ' || coalesce(translate("passport_number", ' +()/.-‐‑–—', ''), '')) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "pets_search" ON "pets" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "plan_items_pet_id_state_due_at_index" ON "plan_items" USING btree ("pet_id","state","due_at");--> statement-breakpoint
 CREATE INDEX "medical_records_pet_id_date_created_at_id_index" ON "medical_records" USING btree ("pet_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "medications_pet_id_index" ON "medications" USING btree ("pet_id");--> statement-breakpoint

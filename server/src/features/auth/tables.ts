@@ -1,6 +1,6 @@
 import type { Language } from '@vetpractice/contract/api';
 import type { Role } from '@vetpractice/contract/auth';
-import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -46,10 +46,6 @@ export const practiceLinks = pgTable(
   ],
 );
 
-export function clientSearchText(table: Record<'name' | 'email' | 'phone', AnyColumn>): SQL {
-  return searchTextOf([table.name, table.email], [table.phone]);
-}
-
 /** An owner as one practice knows them. Pets, visits and bills belong to this, not to the account. */
 export const clients = pgTable(
   'clients',
@@ -63,12 +59,18 @@ export const clients = pgTable(
     phone: text(),
     email: text(),
     address: text(),
+    sortName: text()
+      .notNull()
+      .generatedAlwaysAs((): SQL => searchable(clients.name)),
+    searchText: text().generatedAlwaysAs((): SQL =>
+      searchTextOf([clients.name, clients.email], [clients.phone]),
+    ),
     createdAt: instant().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.userId, table.practiceId),
-    index('clients_by_name').on(table.practiceId, searchable(table.name), table.id),
-    index('clients_search').using('gin', sql`${clientSearchText(table)} gin_trgm_ops`),
+    index('clients_by_name').on(table.practiceId, table.sortName, table.id),
+    index('clients_search').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
 

@@ -8,9 +8,11 @@ import { ownerIdColumn } from '../auth/clients';
 import { clients } from '../auth/tables';
 import { pets } from './tables';
 
+const { searchText, ...storedColumns } = getTableColumns(pets);
+
 /** For a query that joins `clients`. */
 export const petColumns = {
-  ...getTableColumns(pets),
+  ...storedColumns,
   ownerId: ownerIdColumn,
   ownerName: clients.name,
 };

@@ -5,7 +5,6 @@ import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import { practiceFor } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
 import { keyset } from '../../platform/database/paging';
-import { searchable } from '../../platform/database/searchable';
 import { firstOrNotFound } from '../../platform/refusal';
 import { ownerIdColumn } from '../auth/clients';
 import { clients, users } from '../auth/tables';
@@ -35,23 +34,22 @@ export async function listClients(
   query: EndpointInput<typeof endpoint>['query'],
 ): Promise<Page<Client>> {
   const practiceId = practiceFor(context.caller, 'staff', query.practiceId);
-  const sortName = searchable(clients.name);
-  const { after, order, limit, page } = keyset(query, 'asc', [sortName, clients.id]);
+  const { after, order, limit, page } = keyset(query, 'asc', [clients.sortName, clients.id]);
   const { candidates, clientMatches, petMatches } = searchFor(query.q);
   const rows = await context.db
-    .select({ client: clientColumns, sortName })
+    .select(clientColumns)
     .from(clients)
     .leftJoin(users, eq(users.id, clients.userId))
     .where(and(eq(clients.practiceId, practiceId), candidates, clientMatches, after))
     .orderBy(...order)
     .limit(limit);
-  const { items, next } = page(rows, (row) => [row.sortName, row.client.id]);
+  const { items, next } = page(rows, (row) => [row.sortName, row.id]);
 
-  const ids = items.map(({ client }) => client.id);
+  const ids = items.map((client) => client.id);
   const theirs = and(inArray(pets.clientId, ids), isNull(pets.deletedAt), petMatches);
   const found = await petsWhere(context, theirs);
   return {
-    items: items.map(({ client }) => ({
+    items: items.map((client) => ({
       ...client,
       pets: found.filter((pet) => pet.clientId === client.id),
     })),

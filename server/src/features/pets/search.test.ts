@@ -57,12 +57,12 @@ test.each([
   ['030 5550199', [ANNA]],
   ['müller 555 01', [ANNA]],
   ['040 098 100 123 456', ['Jörg Müller: Bella']],
-  ['123456', ['Jörg Müller: Bella']],
+  ['100123', ['Jörg Müller: Bella']],
   ['DE431317766509', [ANNA]],
   ['ana@hof.example', [ANNA]],
   ['bella donner', []],
   ['%', []],
-  ['b_lla', []],
+  ['___', []],
 ])('searching for %j', async (q, expected) => {
   const { items } = await desk.call(listClients, { query: { q } });
   const lines = items.map(({ name, pets }) => `${name}: ${pets.map((p) => p.name).join(', ')}`);

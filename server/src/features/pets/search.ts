@@ -1,9 +1,9 @@
-import { and, eq, exists, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, or, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { searchable } from '../../platform/database/searchable';
-import { clients, clientSearchText } from '../auth/tables';
-import { pets, petSearchText } from './tables';
+import { clients } from '../auth/tables';
+import { pets } from './tables';
 
 const MAX_TERMS = 8;
 /** A trigram index finds anything shorter only at the start of a word. */
@@ -24,14 +24,14 @@ function termsOf(typed: string): string[] {
   return terms.sort((a, b) => b.length - a.length).slice(0, MAX_TERMS);
 }
 
-function contains(text: SQL, term: string): SQL {
+function contains(text: AnyColumn, term: string): SQL {
   const anywhere = term.replace(/(?<=[aou])e/gi, '').length >= TRIGRAM || /\d/.test(term);
   const part = anywhere ? sql`ltrim(${searchable(term)})` : searchable(term);
   return sql`${text} like '%' || ${part} || '%'`;
 }
 
-const inClient = (term: string): SQL => contains(clientSearchText(clients), term);
-const inPet = (term: string): SQL => contains(petSearchText(pets), term);
+const inClient = (term: string): SQL => contains(clients.searchText, term);
+const inPet = (term: string): SQL => contains(pets.searchText, term);
 
 /** Conditions for a search. Each term must be found in the pet or in its owner. */
 interface Search {

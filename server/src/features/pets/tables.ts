@@ -1,17 +1,11 @@
 import type { Sex, Species } from '@vetpractice/contract/pets';
-import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../../platform/database/columns';
 import { searchTextOf } from '../../platform/database/searchable';
 import { clients } from '../auth/tables';
 import { practices } from '../practice/tables';
-
-export function petSearchText(
-  table: Record<'name' | 'microchip' | 'passportNumber', AnyColumn>,
-): SQL {
-  return searchTextOf([table.name], [table.microchip, table.passportNumber]);
-}
 
 export const pets = pgTable(
   'pets',
@@ -32,6 +26,9 @@ export const pets = pgTable(
     microchip: text(),
     passportNumber: text(),
     photoUrl: text(),
+    searchText: text().generatedAlwaysAs((): SQL =>
+      searchTextOf([pets.name], [pets.microchip, pets.passportNumber]),
+    ),
     deceasedOn: date(),
     deletedAt: instant(),
     createdAt: instant().notNull(),
@@ -39,6 +36,6 @@ export const pets = pgTable(
   (table) => [
     index().on(table.clientId),
     index().on(table.practiceId, table.name, table.id),
-    index('pets_search').using('gin', sql`${petSearchText(table)} gin_trgm_ops`),
+    index('pets_search').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
