@@ -1,10 +1,18 @@
 import { z } from 'zod';
 
 import { endpoint } from '../api';
+import { appointmentSchema } from '../booking';
 import { petSchema } from '../pets';
+import { planItemSchema } from '../plans';
+import { certificateSchema } from '../vaccinations';
 
 const homeSchema = z.object({
   pets: z.array(petSchema),
+  /** Upcoming and in progress. */
+  appointments: z.array(appointmentSchema),
+  certificates: z.array(certificateSchema),
+  /** Open, and due within 7 days. */
+  tasks: z.array(planItemSchema),
 });
 export type Home = z.infer<typeof homeSchema>;
 

@@ -1,8 +1,17 @@
 import type { Home } from '@vetpractice/contract/home';
 
 import type { CallerContext } from '../../platform/context';
+import { ownUpcomingAppointments } from '../booking/listAppointments';
 import { ownPets } from '../pets/listPets';
+import { ownUpcomingTasks } from '../plans/readPlan';
+import { ownCertificates } from '../vaccinations/readCertificates';
 
 export async function readHome(context: CallerContext): Promise<Home> {
-  return { pets: await ownPets(context) };
+  const [pets, appointments, certificates, tasks] = await Promise.all([
+    ownPets(context),
+    ownUpcomingAppointments(context),
+    ownCertificates(context),
+    ownUpcomingTasks(context),
+  ]);
+  return { pets, appointments, certificates, tasks };
 }

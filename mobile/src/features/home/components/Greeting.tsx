@@ -48,9 +48,9 @@ export function Greeting({ pet }: { pet: Pet | undefined }): ReactElement {
           />
           <PillButton
             outlined
-            icon="shield-checkmark-outline"
-            label={t('pets.segments.vaccinations')}
-            onPress={() => router.push(`/pet/${pet.id}?tab=vaccinations`)}
+            icon="qr-code-outline"
+            label={t('home.scan')}
+            onPress={() => router.push('/checkin')}
           />
         </Inline>
       )}

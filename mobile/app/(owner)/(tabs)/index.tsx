@@ -1,0 +1,1 @@
+export { HomeTabScreen as default } from '@/features/home/screens/HomeTabScreen';
