@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emptyBody, endpoint, idParams, listOf } from '../api';
+import { emptyBody, endpoint, idParams, idSchema, listOf } from '../api';
 import { answersSchema } from './answers';
 import { formFieldSchema } from './formFields';
 import { signatureDrawingSchema, signatureSchema } from './signature';
@@ -61,6 +61,18 @@ export const listVisitDocuments = endpoint({
   access: 'user',
   params: idParams,
   response: listOf(documentToSignSchema).extend({ petName: z.string() }),
+  subjects: ['document', 'appointment'],
+});
+
+export const sendDocument = endpoint({
+  method: 'POST',
+  path: '/appointments/:id/documents',
+  summary: 'Send one more document before a visit',
+  access: 'staff',
+  params: idParams,
+  body: z.object({ templateId: idSchema }),
+  response: documentRequestSchema,
+  creates: true,
   subjects: ['document', 'appointment'],
 });
 

@@ -8,6 +8,7 @@ import type {
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant, primaryId } from '../../platform/database/columns';
+import { appointments } from '../booking/tables';
 import { practices } from '../practice/tables';
 
 /**
@@ -45,7 +46,9 @@ export const documents = pgTable(
   'documents',
   {
     id: primaryId(),
-    appointmentId: uuid().notNull(),
+    appointmentId: uuid()
+      .notNull()
+      .references(() => appointments.id),
     wordingId: uuid()
       .notNull()
       .references(() => documentWordings.id),

@@ -2,7 +2,7 @@ import type { DocumentRequest, DocumentSummary } from '@vetpractice/contract/doc
 import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { onlyRow } from '../../platform/database/results';
+import { firstOrNotFound } from '../../platform/refusal';
 import { documents } from './tables';
 
 // These pieces go into other features' statements, so they name their own aliases: d and w.
@@ -43,7 +43,7 @@ export async function readDocument({ db }: Context, id: string): Promise<Documen
     .select({ document: sql<DocumentRequest>`json_build_object(${WHOLE})` })
     .from(sql`documents d join document_wordings w on w.id = d.wording_id`)
     .where(sql`d.id = ${id}`);
-  return onlyRow(rows).document;
+  return firstOrNotFound(rows, 'Document').document;
 }
 
 /**
