@@ -52,7 +52,7 @@ function answerTo(field: FormField): z.ZodType<Answer | undefined> {
   const typed = z
     .unknown()
     .optional()
-    .transform((value) => (typeof value === 'string' ? value.trim() || null : (value ?? null)))
+    .transform((value): unknown => (typeof value === 'string' ? value.trim() || null : (value ?? null)))
     .refine(
       (value) => value !== null || !field.required,
       because('answer_required', `Answer "${field.label}"`),
@@ -75,7 +75,7 @@ export function answersTo(fields: FormField[]): z.ZodType<Answers, Record<string
 }
 
 /** Those of some earlier answers that still fit the form, which may have changed since. */
-export function fittingAnswers(fields: FormField[], earlier: Answers): Answers {
+export function fittingAnswers(fields: FormField[], earlier: Record<string, unknown>): Answers {
   return Object.fromEntries(
     fields.flatMap((field) => {
       const { data } = givenAnswer(field).safeParse(earlier[field.key]);

@@ -1,0 +1,1 @@
+export { SignDocumentsScreen as default } from '@/features/documents/screens/SignDocumentsScreen';

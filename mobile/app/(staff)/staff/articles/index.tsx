@@ -1,0 +1,1 @@
+export { StaffArticlesScreen as default } from '@/features/knowledge/screens/StaffArticlesScreen';

@@ -1,0 +1,1 @@
+export { DocumentTemplateScreen as default } from '@/features/documents/screens/DocumentTemplateScreen';

@@ -1,0 +1,1 @@
+export { DocumentTemplatesScreen as default } from '@/features/documents/screens/DocumentTemplatesScreen';
