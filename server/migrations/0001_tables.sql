@@ -174,6 +174,18 @@ CREATE TABLE "files" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"category" text NOT NULL,
+	"body" text NOT NULL,
+	"species" text[] NOT NULL,
+	"search_text" text NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"practice_id" uuid NOT NULL,
@@ -311,9 +323,11 @@ ALTER TABLE "slot_templates" ADD CONSTRAINT "slot_templates_practice_id_practice
 ALTER TABLE "slots" ADD CONSTRAINT "slots_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_templates" ADD CONSTRAINT "document_templates_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_templates" ADD CONSTRAINT "document_templates_wording_id_document_wordings_id_fk" FOREIGN KEY ("wording_id") REFERENCES "public"."document_wordings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_wording_id_document_wordings_id_fk" FOREIGN KEY ("wording_id") REFERENCES "public"."document_wordings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "articles" ADD CONSTRAINT "articles_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pets" ADD CONSTRAINT "pets_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_items" ADD CONSTRAINT "plan_items_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +360,9 @@ CREATE INDEX "document_templates_practice_id_position_index" ON "document_templa
 CREATE INDEX "documents_appointment_id_index" ON "documents" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "files_pet_id_created_at_index" ON "files" USING btree ("pet_id","created_at");--> statement-breakpoint
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "articles_practice_id_published_at_id_index" ON "articles" USING btree ("practice_id","published_at","id");--> statement-breakpoint
+CREATE INDEX "articles_practice_id_updated_at_id_index" ON "articles" USING btree ("practice_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "articles_search" ON "articles" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "pets_client_id_index" ON "pets" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "pets_practice_id_name_id_index" ON "pets" USING btree ("practice_id","name","id");--> statement-breakpoint
 CREATE INDEX "pets_search" ON "pets" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint

@@ -52,7 +52,9 @@ function answerTo(field: FormField): z.ZodType<Answer | undefined> {
   const typed = z
     .unknown()
     .optional()
-    .transform((value): unknown => (typeof value === 'string' ? value.trim() || null : (value ?? null)))
+    .transform((value): unknown =>
+      typeof value === 'string' ? value.trim() || null : (value ?? null),
+    )
     .refine(
       (value) => value !== null || !field.required,
       because('answer_required', `Answer "${field.label}"`),

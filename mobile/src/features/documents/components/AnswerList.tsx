@@ -6,7 +6,13 @@ import { Card, Text } from '@/components/common';
 import { Column } from '@/components/layout';
 import { useFormat } from '@/hooks';
 
-export function AnswerList({ fields, answers }: { fields: FormField[]; answers: Answers }): ReactElement {
+export function AnswerList({
+  fields,
+  answers,
+}: {
+  fields: FormField[];
+  answers: Answers;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const inWords = ({ key, type }: FormField): string => {

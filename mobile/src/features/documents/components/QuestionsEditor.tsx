@@ -44,7 +44,9 @@ function QuestionCard({ form, index }: EditorProps & { index: number }): ReactEl
         {(field) => <field.TextField label={t('documents.templates.wording')} />}
       </form.AppField>
       <form.AppField name={`fields[${index}].type`}>
-        {(field) => <field.ChoiceField chips label={t('documents.templates.answerType')} options={types} />}
+        {(field) => (
+          <field.ChoiceField chips label={t('documents.templates.answerType')} options={types} />
+        )}
       </form.AppField>
       {type === 'choice' && (
         <form.AppField name={`fields[${index}].options`}>

@@ -28,7 +28,11 @@ export function SigningRecord({ document }: { document: DocumentDetail }): React
     <Card title={t('documents.signature')}>
       {signature && (
         <View accessible role="img" aria-label={t('documents.signatureOf', { name: signedBy })}>
-          <Svg height={PICTURE_HEIGHT} width="100%" viewBox={`0 0 ${signature.width} ${signature.height}`}>
+          <Svg
+            height={PICTURE_HEIGHT}
+            width="100%"
+            viewBox={`0 0 ${signature.width} ${signature.height}`}
+          >
             <Path
               d={signature.path}
               fill="none"

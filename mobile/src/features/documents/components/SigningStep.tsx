@@ -31,7 +31,12 @@ interface SigningStepProps {
 }
 
 /** One document of the flow. Key it by the document, so that each starts with an empty pad. */
-export function SigningStep({ document, draft, onSigned, ...page }: SigningStepProps): ReactElement {
+export function SigningStep({
+  document,
+  draft,
+  onSigned,
+  ...page
+}: SigningStepProps): ReactElement {
   const { t } = useTranslation();
   const { id, fields, lastAnswers } = document;
   const write = useWrite(submitDocument);

@@ -68,7 +68,10 @@ export function TemplateForm({ template }: { template?: DocumentTemplate }): Rea
             chips
             label={t('documents.templates.type')}
             help={t('documents.templates.typeHelp')}
-            options={DOCUMENT_TYPES.map((value) => ({ value, label: t(`documents.types.${value}`) }))}
+            options={DOCUMENT_TYPES.map((value) => ({
+              value,
+              label: t(`documents.types.${value}`),
+            }))}
           />
         )}
       </form.AppField>

@@ -47,7 +47,11 @@ export function DocumentTemplatesScreen(): ReactElement {
                     subtitle={sentFor(template)}
                     trailing={
                       template.sample && (
-                        <StatusPill tone="attention" icon="eye" label={t('documents.templates.sample')} />
+                        <StatusPill
+                          tone="attention"
+                          icon="eye"
+                          label={t('documents.templates.sample')}
+                        />
                       )
                     }
                     onPress={() => router.push(`/staff/templates/${template.id}`)}

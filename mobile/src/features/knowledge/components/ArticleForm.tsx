@@ -63,7 +63,10 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
       <form.AppField name="category">
         {(field) => (
           <Column gap="xxs">
-            <field.TextField label={t('knowledge.category')} placeholder={t('knowledge.categoryExample')} />
+            <field.TextField
+              label={t('knowledge.category')}
+              placeholder={t('knowledge.categoryExample')}
+            />
             {known.data && known.data.items.length > 0 && (
               <ChipGroup
                 scrolls
@@ -78,7 +81,12 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
       </form.AppField>
       <form.AppField name="body">
         {(field) => (
-          <field.TextField multiline lines={10} label={t('knowledge.text')} help={t('knowledge.textHelp')} />
+          <field.TextField
+            multiline
+            lines={10}
+            label={t('knowledge.text')}
+            help={t('knowledge.textHelp')}
+          />
         )}
       </form.AppField>
       <form.AppField name="species">
@@ -91,7 +99,9 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
         )}
       </form.AppField>
       <form.AppField name="published">
-        {(field) => <field.SwitchField label={t('knowledge.publish')} help={t('knowledge.publishHelp')} />}
+        {(field) => (
+          <field.SwitchField label={t('knowledge.publish')} help={t('knowledge.publishHelp')} />
+        )}
       </form.AppField>
       {article && (
         <Button

@@ -35,7 +35,13 @@ const ArticleCard = memo(function ArticleCard(props: {
 });
 
 /** Search, categories and the list. With drafts it is the staff's, and its cards open the editor. */
-export function ArticleShelf({ shelf, empty }: { shelf: Shelf; empty: MessageViewProps }): ReactElement {
+export function ArticleShelf({
+  shelf,
+  empty,
+}: {
+  shelf: Shelf;
+  empty: MessageViewProps;
+}): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState('');

@@ -13,7 +13,12 @@ export function StaffArticlesScreen(): ReactElement {
   const { t } = useTranslation();
   const practiceId = useStaffPractice().id;
   return (
-    <Page narrow scroll={false} title={t('knowledge.articles')} action={{ label: t('common.add'), onPress: write }}>
+    <Page
+      narrow
+      scroll={false}
+      title={t('knowledge.articles')}
+      action={{ label: t('common.add'), onPress: write }}
+    >
       <ArticleShelf
         shelf={{ practiceId, drafts: 'included' }}
         empty={{
