@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,9 @@ import { useColumnStyle } from './pageWidth';
 export interface PageBodyProps {
   /** False for a page that holds a `PagedList`, a camera or a viewer, and fills the height. */
   scroll?: boolean;
+  /** Holds the page still, as while a finger draws on it. */
+  scrollLocked?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   /** Pinned below the content and above the keyboard. */
@@ -40,6 +43,8 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>): {
 export function PageFrame({
   bar,
   scroll = true,
+  scrollLocked,
+  scrollRef,
   onRefresh,
   footer,
   narrow,
@@ -61,6 +66,8 @@ export function PageFrame({
         {bar}
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
+            scrollEnabled={!scrollLocked}
             // Lets a keyboard scroll a page that holds only text.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
