@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailSchema, endpoint, idSchema, plainText, withoutSeparators } from '../api';
+import { emailSchema, endpoint, idParams, idSchema, listOf, pageQuery, plainText, withoutSeparators } from '../api';
 import { instantSchema } from '../time';
 import { practiceLinkSchema, roleSchema } from './user';
 
@@ -52,4 +52,28 @@ export const redeemInvitation = endpoint({
   response: practiceLinkSchema,
   creates: true,
   subjects: ['account', 'pet', 'appointment', 'invoice', 'article'],
+});
+
+export const listInvitations = endpoint({
+  method: 'GET',
+  path: '/invitations',
+  summary: 'List the invitations that can still be used, newest first',
+  access: 'staff',
+  query: pageQuery.extend({
+    practiceId: idSchema.optional(),
+    clientId: idSchema.optional(),
+    /** Only a manager lists those for the team. */
+    for: z.enum(['owners', 'team']).default('owners'),
+  }),
+  response: listOf(invitationSchema),
+  subjects: ['invitation'],
+});
+
+export const revokeInvitation = endpoint({
+  method: 'DELETE',
+  path: '/invitations/:id',
+  summary: 'Revoke an invitation that has not been used',
+  access: 'staff',
+  params: idParams,
+  subjects: ['invitation'],
 });

@@ -63,9 +63,9 @@ function buildFormat(language: Language): Format {
   const t = i18n.getFixedT(language);
   const euros = new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
 
-  const dayAndTime = (instant: Instant, offsets: ZoneOffsets): string => {
+  const dayAndTime = (instant: Instant, offsets: ZoneOffsets, present = now()): string => {
     const { date, time } = wallClock(instant, offsets);
-    return `${format.day(date, dateAt(now(), offsets))}, ${time}`;
+    return `${format.day(date, dateAt(present, offsets))}, ${time}`;
   };
 
   const format: Format = {
@@ -90,7 +90,7 @@ function buildFormat(language: Language): Format {
         : t('app.zoneTime', { place: timezone.replace(/.*\//, '').replaceAll('_', ' ') }),
     stamp: (moment) => {
       const instant = new Date(moment).toISOString();
-      return dayAndTime(instant, deviceOffsets(instant));
+      return dayAndTime(instant, deviceOffsets(instant), new Date().toISOString());
     },
     money: (cents) => euros.format(cents / 100),
     decimal: (value) => String(value).replace('.', language === 'de' ? ',' : '.'),

@@ -4,6 +4,8 @@ import type { Endpoint, EndpointReply, EndpointRequest } from '@vetpractice/cont
 import { create, isCancel } from 'axios';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
+import { followServerClock } from '@/utils/clock';
+
 import { endSession, useSession } from '../session';
 import { ApiError, offlineError } from './ApiError';
 import { serverOrigin } from './origin';
@@ -75,13 +77,15 @@ export async function callEndpoint<E extends Endpoint>(
   const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(String(params[name])),
   );
-  const { data } = await sendRequest({
+  const sentAt = Date.now();
+  const { data, headers } = await sendRequest({
     ...options,
     method: endpoint.method,
     url: `/api${path}`,
     params: query,
     data: body ?? (endpoint.method === 'GET' ? undefined : {}),
   });
+  followServerClock(headers.date, sentAt);
 
   const reply = endpoint.response?.safeParse(data);
   if (reply?.error) {

@@ -1,0 +1,1 @@
+export { LinkedPracticesScreen as default } from '@/features/settings/screens/LinkedPracticesScreen';

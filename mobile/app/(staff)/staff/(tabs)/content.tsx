@@ -1,0 +1,1 @@
+export { ContentScreen as default } from '@/features/practice/screens/ContentScreen';

@@ -1,0 +1,1 @@
+export { InviteOwnerScreen as default } from '@/features/auth/screens/InviteOwnerScreen';
