@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+
+export * from './checks';
+export * from './chromium';
+export * from './fixtures';
