@@ -135,7 +135,7 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-font', fonts],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [

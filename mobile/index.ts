@@ -1,3 +1,3 @@
 import './src/services/zodConfig';
 import './src/services/startup';
-import 'expo-router/entry';
+import './entry';

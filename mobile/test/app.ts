@@ -3,7 +3,7 @@ import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import type { AppStateStatus } from 'react-native';
@@ -77,7 +77,10 @@ export async function restartApp(url = '/') {
   quitApp();
   useSession.setState({ known: false, ...NO_SESSION });
   app = renderRouter(path.join(__dirname, '../app'), { initialUrl: url, wrapper: InRealTime });
-  await waitFor(() => expect(useSession.getState().known).toBe(true));
+  // Inside `act`, so that a crash of the first render fails the test with its own error.
+  await act(async () => {
+    while (!useSession.getState().known) await new Promise(setImmediate);
+  });
   return app;
 }
 

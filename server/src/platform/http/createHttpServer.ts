@@ -48,6 +48,8 @@ async function registerApi(api: FastifyInstance, parts: HttpParts): Promise<void
   });
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    // The app sets its clock by this.
+    reply.header('date', new Date(context.clock.now()).toUTCString());
     done();
   });
   api.get('/health', { schema: { summary: 'Answers 200 when ready' } }, async () => {

@@ -1,4 +1,4 @@
-import { CommonActions, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { Redirect, router, useNavigation, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useEffect } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -24,7 +24,8 @@ function ToWelcome(): ReactNode {
     if (!useSession.getState().leftByChoice) holdTarget(href);
     useSession.setState({ leftByChoice: false });
     // No page of the last user stays in the history.
-    navigation.dispatch(CommonActions.reset({ routes: [{ name: '(auth)' }] }));
+    if (navigation.getState()?.index) router.dismissAll();
+    router.replace('/welcome');
   };
   return <WhenInFront step={leave} />;
 }
