@@ -19,7 +19,11 @@ interface Fixtures {
   /** Anna Berg, who has no pets yet. */
   owner: Person;
   /** A browser of its own, signed in as `person` or, with null, freshly installed. */
-  openPage: (person: Person | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+  openPage: (
+    person: Person | null,
+    path?: string,
+    options?: BrowserContextOptions,
+  ) => Promise<Page>;
   /** Sets the server's clock and every browser's. */
   setTime: (instant: string) => Promise<void>;
 }

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { emailSchema, endpoint, idParams, idSchema, listOf, pageQuery, plainText, withoutSeparators } from '../api';
+import {
+  emailSchema,
+  endpoint,
+  idParams,
+  idSchema,
+  listOf,
+  pageQuery,
+  plainText,
+  withoutSeparators,
+} from '../api';
 import { instantSchema } from '../time';
 import { practiceLinkSchema, roleSchema } from './user';
 

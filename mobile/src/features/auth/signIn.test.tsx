@@ -1,6 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { fill, openApp, press, restartApp, screen, setAirplaneMode, waitFor, world } from '../../../test/app';
+import {
+  fill,
+  openApp,
+  press,
+  restartApp,
+  screen,
+  setAirplaneMode,
+  waitFor,
+  world,
+} from '../../../test/app';
 
 test('a cold link leads through sign-in; offline keeps the user, and an ended token does not', async () => {
   const practice = await world.practice();

@@ -36,7 +36,8 @@ export const auth: typeof english = {
   startAgain: 'Von vorn beginnen',
   invite: {
     title: 'Tierhalter einladen',
-    intro: 'Die Einladung kommt per E-Mail mit Code und Link und gilt 14 Tage. Bestehende Kunden laden Sie über ihre Seite unter Patienten ein, dann finden sie ihre Tiere vor.',
+    intro:
+      'Die Einladung kommt per E-Mail mit Code und Link und gilt 14 Tage. Bestehende Kunden laden Sie über ihre Seite unter Patienten ein, dann finden sie ihre Tiere vor.',
     clientIntro: 'Mit dieser Einladung findet {{name}} die eigenen Tiere und Termine in der App.',
     clientJoined: '{{name}} nutzt die App.',
     send: 'Einladung senden',
@@ -57,7 +58,8 @@ export const auth: typeof english = {
     noAccount: 'Noch kein Konto',
     detach: 'Trennen',
     detachQuestion: 'Dieses Konto trennen?',
-    detachEffect: '{{email}} sieht diese Tiere, Termine und Rechnungen dann nicht mehr. Die Praxis behält sie.',
+    detachEffect:
+      '{{email}} sieht diese Tiere, Termine und Rechnungen dann nicht mehr. Die Praxis behält sie.',
     detached: 'Konto getrennt',
   },
   errors: {

@@ -46,7 +46,8 @@ export const practice: typeof english = {
     title: 'Check-in-Code ändern',
     hint: 'Falls der heutige Code weitergegeben wurde',
     question: 'Check-in-Code ändern?',
-    effect: 'Der jetzige Code wird sofort ungültig. Anzeigen folgen von selbst; ein Aushang muss neu gedruckt werden.',
+    effect:
+      'Der jetzige Code wird sofort ungültig. Anzeigen folgen von selbst; ein Aushang muss neu gedruckt werden.',
     confirm: 'Ändern',
     done: 'Der Check-in-Code wurde geändert',
   },
@@ -54,7 +55,8 @@ export const practice: typeof english = {
     invite: 'Mitarbeitende einladen',
     remove: 'Aus dem Team entfernen',
     removeQuestion: '{{name}} entfernen?',
-    removeEffect: 'Der Zugang endet sofort. Auch der Check-in-Code ändert sich; ein Aushang muss neu gedruckt werden.',
+    removeEffect:
+      'Der Zugang endet sofort. Auch der Check-in-Code ändert sich; ein Aushang muss neu gedruckt werden.',
     removed: '{{name}} gehört nicht mehr zum Team',
   },
   errors: {

@@ -33,7 +33,8 @@ export const auth = {
   startAgain: 'Start again',
   invite: {
     title: 'Invite an owner',
-    intro: 'They get a mail with a code and a link, good for 14 days. For someone who is already a client, invite from their page in Patients, so that they find their pets.',
+    intro:
+      'They get a mail with a code and a link, good for 14 days. For someone who is already a client, invite from their page in Patients, so that they find their pets.',
     clientIntro: 'With this invitation, {{name}} finds their pets and appointments in the app.',
     clientJoined: '{{name}} uses the app.',
     send: 'Send invitation',
@@ -54,7 +55,8 @@ export const auth = {
     noAccount: 'No account yet',
     detach: 'Detach',
     detachQuestion: 'Detach this account?',
-    detachEffect: '{{email}} will no longer see these pets, appointments and bills. The practice keeps them.',
+    detachEffect:
+      '{{email}} will no longer see these pets, appointments and bills. The practice keeps them.',
     detached: 'Account detached',
   },
   errors: {

@@ -44,7 +44,8 @@ export const practice = {
     title: 'Change the check-in code',
     hint: "If today's code has been passed around",
     question: 'Change the check-in code?',
-    effect: 'The present code stops working at once. Displays follow by themselves; a printed sheet must be printed again.',
+    effect:
+      'The present code stops working at once. Displays follow by themselves; a printed sheet must be printed again.',
     confirm: 'Change',
     done: 'The check-in code has changed',
   },
@@ -52,7 +53,8 @@ export const practice = {
     invite: 'Invite staff',
     remove: 'Remove from the team',
     removeQuestion: 'Remove {{name}}?',
-    removeEffect: 'They lose access at once. The check-in code changes too, so a printed sheet must be printed again.',
+    removeEffect:
+      'They lose access at once. The check-in code changes too, so a printed sheet must be printed again.',
     removed: '{{name}} is no longer on the team',
   },
   errors: {

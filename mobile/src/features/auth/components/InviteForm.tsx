@@ -44,8 +44,8 @@ export function InviteForm({ forTeam, clientId, email, onSent }: InviteFormProps
       </form.AppField>
       {forTeam && (
         <>
-<form.AppField name="role">{() => <StaffRoleField />}</form.AppField>
-<form.AppField name="manager">{() => <ManagerField />}</form.AppField>
+          <form.AppField name="role">{() => <StaffRoleField />}</form.AppField>
+          <form.AppField name="manager">{() => <ManagerField />}</form.AppField>
         </>
       )}
       <SubmitButton form={form} label={t('auth.invite.send')} />

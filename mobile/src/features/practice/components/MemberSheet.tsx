@@ -1,7 +1,4 @@
-import {
-  removeTeamMember,
-  updateTeamMember,
-} from '@vetpractice/contract/practice';
+import { removeTeamMember, updateTeamMember } from '@vetpractice/contract/practice';
 import type { TeamMember } from '@vetpractice/contract/practice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -45,7 +45,16 @@ function SettingsForm({ title }: { title: string }): ReactElement {
     },
   });
 
-  const words = (name: 'timezone' | 'autoAccept' | 'cancelHours' | 'bookingDays' | 'reasons' | 'rooms' | 'bankDetails'): { label: string; help: string } => ({
+  const words = (
+    name:
+      | 'timezone'
+      | 'autoAccept'
+      | 'cancelHours'
+      | 'bookingDays'
+      | 'reasons'
+      | 'rooms'
+      | 'bankDetails',
+  ): { label: string; help: string } => ({
     label: t(`practice.fields.${name}`),
     help: t(`practice.help.${name}`),
   });
