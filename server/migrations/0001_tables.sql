@@ -6,6 +6,7 @@ CREATE TABLE "clients" (
 	"phone" text,
 	"email" text,
 	"address" text,
+	"desk_details" jsonb,
 	"sort_name" text GENERATED ALWAYS AS (searchable("clients"."name")) STORED NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (searchable(coalesce("clients"."name", '') || ' ' || coalesce("clients"."email", '') || ' ' || coalesce(translate("clients"."phone", ' +()/.-‐‑–—', ''), ''))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -61,6 +62,7 @@ CREATE TABLE "users" (
 	"address" text,
 	"language" text NOT NULL,
 	"push_token" text,
+	"erase_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
@@ -342,7 +344,10 @@ ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_pet_id_pets_id_fk" FOREI
 CREATE UNIQUE INDEX "clients_user_id_practice_id_index" ON "clients" USING btree ("user_id","practice_id");--> statement-breakpoint
 CREATE INDEX "clients_by_name" ON "clients" USING btree ("practice_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "clients_search" ON "clients" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "invitations_practice_id_created_at_index" ON "invitations" USING btree ("practice_id","created_at");--> statement-breakpoint
+CREATE INDEX "invitations_practice_id_created_at_id_index" ON "invitations" USING btree ("practice_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "invitations_client_id_index" ON "invitations" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "invitations_used_by_index" ON "invitations" USING btree ("used_by");--> statement-breakpoint
 CREATE INDEX "practice_links_practice_id_role_index" ON "practice_links" USING btree ("practice_id","role");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_display_practice_id_index" ON "sessions" USING btree ("display_practice_id");--> statement-breakpoint

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { blankAsNull, endpoint, idParams, optionalText, phoneSchema, requiredText } from '../api';
+import {
+  because,
+  blankAsNull,
+  endpoint,
+  idParams,
+  optionalText,
+  phoneSchema,
+  requiredText,
+} from '../api';
 import { zoneOffsetsSchema } from '../time';
 
 export const practiceSchema = z.object({
@@ -22,6 +30,16 @@ export const practiceSchema = z.object({
 });
 export type Practice = z.infer<typeof practiceSchema>;
 
+function distinctNames(maxLength: number): z.ZodArray<z.ZodString> {
+  return z
+    .array(requiredText(maxLength))
+    .max(50)
+    .refine(
+      (names) => new Set(names.map((name) => name.toLowerCase())).size === names.length,
+      because('repeated_entry', 'An entry appears twice'),
+    );
+}
+
 export const practiceChangesSchema = z.object({
   name: requiredText(100).optional(),
   timezone: requiredText(60).optional(),
@@ -32,8 +50,8 @@ export const practiceChangesSchema = z.object({
   autoAccept: z.boolean().optional(),
   cancelHours: z.int().min(0).max(720).optional(),
   bookingDays: z.int().min(1).max(365).optional(),
-  reasons: z.array(requiredText(80)).min(1).max(50).optional(),
-  rooms: z.array(requiredText(30)).max(50).optional(),
+  reasons: distinctNames(80).min(1).optional(),
+  rooms: distinctNames(30).optional(),
 });
 
 export const getPractice = endpoint({

@@ -64,6 +64,10 @@ export const auth: typeof english = {
   },
   errors: {
     invalid_invitation: 'Einladung ungültig, bitte fragen Sie Ihre Praxis',
+    invitation_used: 'Diese Einladung wurde schon eingelöst',
+    client_has_account: 'Dieser Kunde hat schon ein Konto',
+    client_has_no_account: 'Dieser Kunde hat kein Konto',
+    already_a_client: 'Ihr Konto gehört schon zu dieser Praxis. Bitte fragen Sie am Empfang.',
     wrong_code: 'Der Code ist falsch oder abgelaufen',
     code_incomplete: 'Geben Sie alle 6 Ziffern ein',
   },

@@ -61,6 +61,10 @@ export const auth = {
   },
   errors: {
     invalid_invitation: 'Invitation not valid, ask your practice',
+    invitation_used: 'This invitation has already been used',
+    client_has_account: 'This client already has an account',
+    client_has_no_account: 'This client has no account',
+    already_a_client: 'Your account is already a client of this practice. Please ask at the desk.',
     wrong_code: 'This code is wrong or has expired',
     code_incomplete: 'Enter all 6 digits',
   },

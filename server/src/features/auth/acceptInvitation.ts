@@ -59,7 +59,14 @@ async function attachClient(
   }
   const attached = await db
     .update(clients)
-    .set({ userId, email, phone: sql`coalesce(${clients.phone}, ${phone})` })
+    .set({
+      userId,
+      email,
+      phone: sql`coalesce(${clients.phone}, ${phone})`,
+      address: sql`coalesce(${clients.address}, ${address})`,
+      deskDetails: sql`jsonb_build_object('name', ${clients.name}, 'phone', ${clients.phone},
+        'email', ${clients.email}, 'address', ${clients.address})`,
+    })
     .where(and(eq(clients.id, clientId), isNull(clients.userId)))
     .returning({ id: clients.id });
   if (attached.length === 0) throw invalidInvitation();
@@ -86,6 +93,12 @@ export async function acceptInvitation(
     });
   }
   await db.update(invitations).set({ usedBy: user.id }).where(eq(invitations.id, invitation.id));
+  // A client has one account, so the other invitations sent for them are of no more use.
+  if (invitation.clientId) {
+    await db
+      .delete(invitations)
+      .where(and(eq(invitations.clientId, invitation.clientId), isNull(invitations.usedBy)));
+  }
   await publishAccessChange(context, [`user:${user.id}`]);
   await publishChange(context, [`staff:${practiceId}`], 'invitation');
   await publishChange(context, [`staff:${practiceId}`], 'client');

@@ -36,3 +36,14 @@ export const INVITATION_MAIL: Wording<{ practice: string; code: string; link: st
     text: `${practice} lädt Sie in die Praxis-App ein.\n\nÖffnen Sie diesen Link:\n${link}\n\nOder geben Sie in der App den Einladungscode ${code} ein, zusammen mit dieser E-Mail-Adresse.`,
   }),
 };
+
+export const DELETION_MAIL: Wording<{ days: number }> = {
+  en: ({ days }) => ({
+    subject: 'Your account is deleted',
+    text: `You are signed out everywhere, and your future appointments are cancelled.\n\nSigning in within ${days} days brings the account back. After that your login and contact details are erased. Invoices, signed documents and clinical records stay with the practice.`,
+  }),
+  de: ({ days }) => ({
+    subject: 'Ihr Konto ist gelöscht',
+    text: `Sie sind überall abgemeldet, und Ihre künftigen Termine sind abgesagt.\n\nEine Anmeldung binnen ${days} Tagen stellt das Konto wieder her. Danach werden Zugang und Kontaktdaten gelöscht. Rechnungen, unterschriebene Dokumente und Behandlungsunterlagen bleiben bei der Praxis.`,
+  }),
+};

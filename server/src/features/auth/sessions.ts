@@ -9,7 +9,7 @@ import { publishAccessChange } from '../../platform/live/publish';
 import { digestOf, randomSecret } from '../../platform/secrets';
 import { clients, practiceLinks, sessions } from './tables';
 
-const OWNER_IDLE_MS = 180 * DAY_MS;
+export const OWNER_IDLE_MS = 180 * DAY_MS;
 const STAFF_IDLE_MS = 14 * DAY_MS;
 
 type Holder = { userId: string } | { displayPracticeId: string; displayName: string };

@@ -7,11 +7,11 @@ import { countTry, triesSoFar } from '../../platform/limits/rateLimit';
 import { InvalidField } from '../../platform/refusal';
 import { digestOf } from '../../platform/secrets';
 import { acceptInvitation, findUsableInvitation } from './acceptInvitation';
+import { createUser } from './createUser';
 import { readUser } from './readUser';
 import { openSession } from './sessions';
 import { GUESSES_A_CODE, GUESSES_A_DAY, WRONG_CODES } from './signInLimits';
 import { signInCodes, users } from './tables';
-import { createUser } from './createUser';
 
 type SignIn = EndpointInput<typeof verifyCode>['body'];
 
@@ -38,7 +38,12 @@ async function useUpCode(context: Context, { email, code }: SignIn): Promise<boo
 }
 
 async function admit(context: Context, input: SignIn): Promise<string> {
-  const [known] = await context.db.select().from(users).where(eq(users.email, input.email));
+  // Signing in undoes a deletion.
+  const [known] = await context.db
+    .update(users)
+    .set({ eraseAt: null })
+    .where(eq(users.email, input.email))
+    .returning();
   if (known && !input.invitationCode) return known.id;
   const invitation = await findUsableInvitation(context, input.email, input.invitationCode);
   const user = known ?? (await createUser(context, input));

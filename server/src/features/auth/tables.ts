@@ -5,6 +5,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -24,6 +25,8 @@ export const users = pgTable('users', {
   address: text(),
   language: text().$type<Language>().notNull(),
   pushToken: text(),
+  /** Set while the account is deleted and signing in would still bring it back. */
+  eraseAt: instant(),
   createdAt: instant().notNull(),
 });
 
@@ -46,6 +49,13 @@ export const practiceLinks = pgTable(
   ],
 );
 
+export interface ContactDetails {
+  name: string;
+  phone: string | null;
+  email: string | null;
+  address: string | null;
+}
+
 /** An owner as one practice knows them. Pets, visits and bills belong to this, not to the account. */
 export const clients = pgTable(
   'clients',
@@ -59,6 +69,8 @@ export const clients = pgTable(
     phone: text(),
     email: text(),
     address: text(),
+    /** What the desk had on record when an account was attached, in case that was a mistake. */
+    deskDetails: jsonb().$type<ContactDetails>(),
     sortName: text()
       .notNull()
       .generatedAlwaysAs((): SQL => searchable(clients.name)),
@@ -114,5 +126,10 @@ export const invitations = pgTable(
     usedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.practiceId, table.createdAt)],
+  (table) => [
+    index().on(table.practiceId, table.createdAt, table.id),
+    index().on(table.email),
+    index().on(table.clientId),
+    index().on(table.usedBy),
+  ],
 );
