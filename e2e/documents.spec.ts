@@ -77,7 +77,9 @@ test('staff read and accept a signed form, accept another on paper, and send one
   await button(page, 'Dental consent').click();
   await expect(button(page, /^Dental consent.*To sign/)).toBeVisible();
   const { documents } = await owner.call(getAppointment, { params: visit });
-  expect(documents.map(({ state }) => state).join()).toBe('accepted,pending,pending,accepted,pending');
+  expect(documents.map(({ state }) => state).join()).toBe(
+    'accepted,pending,pending,accepted,pending',
+  );
 });
 
 test('staff review a sample, write a form of their own and delete a template', async ({

@@ -19,7 +19,12 @@ test('a vet drafts, publishes and withdraws an article, which an owner finds and
   await expectAccessible(desk);
   await button(desk, 'Save').click();
 
-  const colic = { title: 'Colic', category: 'First aid', body: 'Call us at once.', published: true };
+  const colic = {
+    title: 'Colic',
+    category: 'First aid',
+    body: 'Call us at once.',
+    published: true,
+  };
   await practice.manager.call(createArticle, { body: colic });
   await expect(button(reader, /Colic/)).toBeVisible();
   await expect(button(reader, /Removing a tick/)).toHaveCount(0);

@@ -14,7 +14,10 @@ export async function drawSignature(page: Page, points = 30) {
 }
 
 function choose(page: Page, question: string, answer: string) {
-  return page.getByRole('radiogroup', { name: question }).getByRole('radio', { name: answer, exact: true }).click();
+  return page
+    .getByRole('radiogroup', { name: question })
+    .getByRole('radio', { name: answer, exact: true })
+    .click();
 }
 
 /** Waits for the document of that title, answers the sample history's questions, signs and submits. */

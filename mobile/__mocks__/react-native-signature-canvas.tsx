@@ -9,7 +9,10 @@ export default function SignatureCanvas({ ref, penColor, onEnd, onGetData }) {
   const groups = useRef([]);
   useImperativeHandle(ref, () => ({ getData: () => onGetData(JSON.stringify(groups.current)) }));
   const onStroke = (points) => {
-    groups.current.push({ color: penColor, points: points.map((point, time) => ({ ...point, time })) });
+    groups.current.push({
+      color: penColor,
+      points: points.map((point, time) => ({ ...point, time })),
+    });
     onEnd();
   };
   return <View testID="signature-canvas" onStroke={onStroke} />;
