@@ -29,6 +29,7 @@ test('an owner signs four documents in one flow, reads one again, and finds the 
   await drawSignature(page);
   await button(page, 'Submit').click();
   await expect(page.getByText('Please answer this question')).toHaveCount(2);
+  await expect(seen(page, 'Please answer this question')).toBeInViewport();
   await expectAccessible(page);
 
   await page.reload();

@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form';
 import {
   answersTo,
   type DocumentToSign,
@@ -7,7 +8,7 @@ import {
 } from '@vetpractice/contract/documents';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
 import { Callout } from '@/components/common';
@@ -41,6 +42,7 @@ export function SigningStep({
   const { id, fields, lastAnswers } = document;
   const write = useWrite(submitDocument);
   const scroller = useRef<ScrollView>(null);
+  const fieldTops = useRef(new Map<PropertyKey, number>());
   const [drawing, setDrawing] = useState(false);
   const [defaultValues] = useState<SigningValues>(() => ({
     answers: {
@@ -64,21 +66,20 @@ export function SigningStep({
     },
   });
 
+  const answers = useStore(form.store, (state) => state.values.answers);
   const keepDraft = draft.save;
   useEffect(() => {
-    let before = form.state;
-    const watcher = form.store.subscribe(() => {
-      const { values, submissionAttempts } = form.state;
-      if (values.answers !== before.values.answers) keepDraft(values.answers);
-      // The pad is at the foot of the text, often out of sight when Submit is tapped.
-      if (submissionAttempts > before.submissionAttempts) {
-        const fault = schema.safeParse(values).error?.issues[0];
-        if (fault?.path[0] === 'signature') scroller.current?.scrollToEnd();
-      }
-      before = form.state;
-    });
-    return watcher.unsubscribe;
-  }, [form, keepDraft, schema]);
+    if (answers !== defaultValues.answers) keepDraft(answers);
+  }, [answers, defaultValues, keepDraft]);
+
+  // A long document has its first fault out of sight when Submit is tapped.
+  const attempts = useStore(form.store, (state) => state.submissionAttempts);
+  useEffect(() => {
+    if (attempts === 0) return;
+    const [part, key] = schema.safeParse(form.store.state.values).error?.issues[0]?.path ?? [];
+    if (part === 'signature') scroller.current?.scrollToEnd();
+    else if (key) scroller.current?.scrollTo({ y: fieldTops.current.get(key) });
+  }, [attempts, form, schema]);
 
   return (
     <StepPage
@@ -91,7 +92,12 @@ export function SigningStep({
       <Paragraphs text={document.body} />
       {Object.keys(lastAnswers ?? {}).length > 0 && <Callout message={t('documents.prefilled')} />}
       {fields.map((field) => (
-        <AnswerField key={field.key} form={form} field={field} />
+        <View
+          key={field.key}
+          onLayout={({ nativeEvent }) => fieldTops.current.set(field.key, nativeEvent.layout.y)}
+        >
+          <AnswerField form={form} field={field} />
+        </View>
       ))}
       <form.AppField name="signature">
         {() => <SignatureField onDrawing={setDrawing} />}

@@ -32,7 +32,6 @@ export function TemplateForm({ template }: { template?: DocumentTemplate }): Rea
     schema: templateInputSchema,
     defaultValues,
     toInput: (values) => toTemplateInput(values, reasons),
-    warnOnLeave: !remove.busy,
     submit: (body) =>
       template
         ? replace.run({ params: { id: template.id }, body })
@@ -50,7 +49,10 @@ export function TemplateForm({ template }: { template?: DocumentTemplate }): Rea
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (agreed && (await remove.run({ params: { id } })).ok) leave();
+    if (!agreed || !(await remove.run({ params: { id } })).ok) return;
+    // Nothing is left to save, so leaving asks no question.
+    form.reset();
+    leave();
   };
 
   return (

@@ -35,7 +35,6 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
   const form = useSchemaForm({
     schema: articleInputSchema,
     defaultValues: toValues(article),
-    warnOnLeave: !remove.busy,
     submit: (body) =>
       article
         ? replace.run({ params: { id: article.id }, body })
@@ -49,7 +48,10 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
   const askAndDelete = async ({ id, title }: Article): Promise<void> => {
     const question = { title: t('knowledge.deleteQuestion', { title }), destructive: true };
     if (!(await confirm({ ...question, confirmLabel: t('common.delete') }))) return;
-    if ((await remove.run({ params: { id } })).ok) leave();
+    if (!(await remove.run({ params: { id } })).ok) return;
+    // Nothing is left to save, so leaving asks no question.
+    form.reset();
+    leave();
   };
 
   return (
