@@ -70,7 +70,7 @@ export async function closeRange(
   const practiceId = practiceFor(context.caller, 'staff', body.practiceId);
   const span = closureSpan(body, (await readPractice(context, practiceId)).offsets);
   if (span.end <= context.clock.now()) {
-    throw new InvalidField('to', 'closure_over', 'That time has already passed');
+    throw new InvalidField('to', 'time_passed', 'That time has already passed');
   }
   const rows = await editCalendar(context, practiceId, ({ db }) =>
     db

@@ -1,0 +1,1 @@
+export { StaffAppointmentScreen as default } from '@/features/booking/screens/StaffAppointmentScreen';

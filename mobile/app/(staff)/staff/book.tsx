@@ -1,0 +1,1 @@
+export { PhoneBookingScreen as default } from '@/features/booking/screens/PhoneBookingScreen';

@@ -1,0 +1,1 @@
+export { ClosureScreen as default } from '@/features/booking/screens/ClosureScreen';

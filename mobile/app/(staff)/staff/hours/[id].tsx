@@ -1,0 +1,1 @@
+export { EditHoursScreen as default } from '@/features/booking/screens/HoursFormScreens';

@@ -1,0 +1,1 @@
+export { NewHoursScreen as default } from '@/features/booking/screens/HoursFormScreens';

@@ -1,0 +1,1 @@
+export { SingleSlotScreen as default } from '@/features/booking/screens/SingleSlotScreen';

@@ -1,0 +1,51 @@
+import { deleteClosure, getClosure, listClosureAppointments } from '@vetpractice/contract/booking';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack, Page } from '@/components/layout';
+import { PagedList } from '@/components/layout/PagedList';
+import { confirm } from '@/components/modal';
+import { usePages, useRead, useWrite } from '@/hooks';
+
+import { ClearClosure } from '../components/ClearClosure';
+import { ClosureCard } from '../components/ClosureCard';
+import { DeskCard } from '../components/DeskCard';
+
+export function ClosureScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = { id: useLocalSearchParams<{ id: string }>().id };
+  const { data: closure } = useRead(getClosure, { params });
+  const visits = usePages(listClosureAppointments, { params, query: {} });
+  const reopen = useWrite(deleteClosure);
+
+  const askAndReopen = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('booking.closures.reopenAsk'),
+      message: t('booking.closures.reopenHow'),
+      confirmLabel: t('booking.closures.reopen'),
+    });
+    if (sure && (await reopen.run({ params })).ok) goBack('/staff/closures');
+  };
+  return (
+    <Page
+      narrow
+      title={t('booking.closures.one')}
+      scroll={false}
+      action={closure && { label: t('booking.closures.reopen'), onPress: () => void askAndReopen() }}
+      footer={closure && closure.appointmentCount > 0 && <ClearClosure closure={closure} />}
+    >
+      <PagedList
+        header={closure && <ClosureCard closure={closure} />}
+        query={visits}
+        items={visits.items}
+        renderItem={(visit) => <DeskCard visit={visit} />}
+        empty={{
+          icon: 'checkmark-done-outline',
+          title: t('booking.closures.clear'),
+          message: t('booking.closures.clearHint'),
+        }}
+      />
+    </Page>
+  );
+}
