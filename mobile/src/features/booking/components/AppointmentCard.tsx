@@ -23,7 +23,11 @@ export const AppointmentCard = memo(function AppointmentCard({
   const { t } = useTranslation();
   const forStaff = useMode() === 'staff';
   const count = visit.state === 'confirmed' && !forStaff ? visit.pendingDocuments.length : 0;
-  const summary = [visit.reason, forStaff && visit.ownerName, count > 0 && t('booking.toSign', { count })];
+  const summary = [
+    visit.reason,
+    forStaff && visit.ownerName,
+    count > 0 && t('booking.toSign', { count }),
+  ];
   return (
     <ListCard
       overline={useWhen(visit)}

@@ -33,8 +33,16 @@ export function ClearClosure({ closure }: { closure: Closure }): ReactElement {
   return (
     <>
       <Cells>
-        <Button label={t('booking.closures.moveAll')} busy={clear.busy} onPress={() => void moveAll()} />
-        <Button variant="outline" label={t('booking.closures.cancelAll')} onPress={() => setCancelling(requireOnline())} />
+        <Button
+          label={t('booking.closures.moveAll')}
+          busy={clear.busy}
+          onPress={() => void moveAll()}
+        />
+        <Button
+          variant="outline"
+          label={t('booking.closures.cancelAll')}
+          onPress={() => setCancelling(requireOnline())}
+        />
       </Cells>
       {cancelling && (
         <ReasonSheet

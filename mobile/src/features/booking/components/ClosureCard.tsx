@@ -14,18 +14,29 @@ function rangeText({ start, end }: Closure, offsets: ZoneOffsets, format: Format
   if (first.time === '00:00' && after.time === '00:00') {
     return [...new Set([firstDay, format.date(addDays(after.date, -1))])].join(' – ');
   }
-  const until = first.date === after.date ? after.time : `${format.date(after.date)}, ${after.time}`;
+  const until =
+    first.date === after.date ? after.time : `${format.date(after.date)}, ${after.time}`;
   return `${firstDay}, ${first.time} – ${until}`;
 }
 
-export function ClosureCard({ closure, onPress }: { closure: Closure; onPress?: () => void }): ReactElement {
+export function ClosureCard({
+  closure,
+  onPress,
+}: {
+  closure: Closure;
+  onPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const count = closure.appointmentCount;
   return (
     <ListCard
       overline={rangeText(closure, useStaffPractice().offsets, format)}
-      status={count > 0 ? { tone: 'attention', label: t('booking.closures.affected', { count }) } : undefined}
+      status={
+        count > 0
+          ? { tone: 'attention', label: t('booking.closures.affected', { count }) }
+          : undefined
+      }
       title={closure.reason ?? t('booking.closures.closed')}
       onPress={onPress}
     />

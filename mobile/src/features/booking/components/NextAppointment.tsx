@@ -13,7 +13,11 @@ export function NextAppointment({ appointments }: { appointments: Appointment[] 
   const next = appointments.find(({ state }) => isOneOf(state, PLANNED_STATES));
   return (
     <Section title={t('booking.next')}>
-      {next ? <AppointmentCard visit={next} /> : <Text variant="secondary">{t('booking.nonePlanned')}</Text>}
+      {next ? (
+        <AppointmentCard visit={next} />
+      ) : (
+        <Text variant="secondary">{t('booking.nonePlanned')}</Text>
+      )}
       <BookButton variant={next ? 'secondary' : 'primary'} />
     </Section>
   );

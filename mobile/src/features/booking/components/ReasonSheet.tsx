@@ -17,7 +17,13 @@ interface ReasonSheetProps {
 }
 
 /** Asks before declining or cancelling, and takes the reason that the owner will read. */
-export function ReasonSheet({ title, subject, label, submit, onClose }: ReasonSheetProps): ReactElement {
+export function ReasonSheet({
+  title,
+  subject,
+  label,
+  submit,
+  onClose,
+}: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm({
     schema: stateReasonSchema,
@@ -30,7 +36,9 @@ export function ReasonSheet({ title, subject, label, submit, onClose }: ReasonSh
     <Sheet title={title} onClose={onClose}>
       <Text>{subject}</Text>
       <form.AppField name="reason">
-        {(field) => <field.TextField optional submits label={t('booking.why')} help={t('booking.whyHelp')} />}
+        {(field) => (
+          <field.TextField optional submits label={t('booking.why')} help={t('booking.whyHelp')} />
+        )}
       </form.AppField>
       <SubmitButton form={form} variant="danger" label={label} />
     </Sheet>

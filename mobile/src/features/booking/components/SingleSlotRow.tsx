@@ -26,7 +26,13 @@ export const SingleSlotRow = memo(function SingleSlotRow({ slot }: { slot: Slot 
       <Row
         title={when}
         subtitle={t('booking.single.summary', { ...slot })}
-        control={<IconButton icon="trash-outline" label={t('booking.single.withdraw', { when })} onPress={() => void askAndWithdraw()} />}
+        control={
+          <IconButton
+            icon="trash-outline"
+            label={t('booking.single.withdraw', { when })}
+            onPress={() => void askAndWithdraw()}
+          />
+        }
       />
     </RowGroup>
   );

@@ -1,4 +1,12 @@
-import { cancelAppointment, confirmAppointment, declineAppointment, isOneOf, MOVES, type Appointment, type Move } from '@vetpractice/contract/booking';
+import {
+  cancelAppointment,
+  confirmAppointment,
+  declineAppointment,
+  isOneOf,
+  MOVES,
+  type Appointment,
+  type Move,
+} from '@vetpractice/contract/booking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,18 +34,34 @@ export function StaffActions({ visit }: { visit: Appointment }): ReactElement | 
   if (!may(ending)) return null;
 
   const confirmRequest = async (): Promise<void> => {
-    if ((await accept.run({ params, body: {} })).ok) showToast(t('booking.requests.confirmed'), 'good');
+    if ((await accept.run({ params, body: {} })).ok)
+      showToast(t('booking.requests.confirmed'), 'good');
   };
   return (
     <>
       <Cells minWidth={96}>
         {may('confirm') && (
-          <Button compact label={t('booking.requests.confirm')} busy={accept.busy} onPress={() => void confirmRequest()} />
+          <Button
+            compact
+            label={t('booking.requests.confirm')}
+            busy={accept.busy}
+            onPress={() => void confirmRequest()}
+          />
         )}
         {may('reschedule') && (
-          <Button compact variant="outline" label={t('booking.move.short')} onPress={() => requireOnline() && openBooking({ moveId: visit.id })} />
+          <Button
+            compact
+            variant="outline"
+            label={t('booking.move.short')}
+            onPress={() => requireOnline() && openBooking({ moveId: visit.id })}
+          />
         )}
-        <Button compact variant="quietDanger" label={t(`booking.${ending}.short`)} onPress={() => setAsking(requireOnline())} />
+        <Button
+          compact
+          variant="quietDanger"
+          label={t(`booking.${ending}.short`)}
+          onPress={() => setAsking(requireOnline())}
+        />
       </Cells>
       {asking && (
         <ReasonSheet

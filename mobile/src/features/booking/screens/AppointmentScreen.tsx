@@ -30,7 +30,11 @@ function MainAction({ visit, practice }: { visit: Appointment; practice: Practic
   const opens = format.dateTime(checkinWindow(visit.start).opensAt, practice);
   return (
     <>
-      {outside && <Text variant="caption" centered>{t('booking.checkInOpens', { when: opens })}</Text>}
+      {outside && (
+        <Text variant="caption" centered>
+          {t('booking.checkInOpens', { when: opens })}
+        </Text>
+      )}
       <Button
         icon="qr-code-outline"
         label={t('booking.checkIn')}
@@ -46,7 +50,9 @@ export function AppointmentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead(getAppointment, { params: { id } });
   const practice = usePractice(query.data?.practiceId);
-  const footer = query.data && practice && query.data.state !== 'requested' && <MainAction visit={query.data} practice={practice} />;
+  const footer = query.data && practice && query.data.state !== 'requested' && (
+    <MainAction visit={query.data} practice={practice} />
+  );
   return (
     <Page title={t('booking.appointment')} onRefresh={query.refetch} footer={footer}>
       <QueryView query={query}>

@@ -44,7 +44,12 @@ function NewBooking({ petId, reason }: BookingParams): ReactElement {
     );
   }
   return (
-    <StepPage title={t('booking.book')} prompt={t('booking.ask.pet')} step={1} steps={1 + stepsAfterPet(practice, reason).length}>
+    <StepPage
+      title={t('booking.book')}
+      prompt={t('booking.ask.pet')}
+      step={1}
+      steps={1 + stepsAfterPet(practice, reason).length}
+    >
       <ChoiceBoxes
         stacked
         label={t('booking.pet')}

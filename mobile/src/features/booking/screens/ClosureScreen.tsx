@@ -32,7 +32,9 @@ export function ClosureScreen(): ReactElement {
       narrow
       title={t('booking.closures.one')}
       scroll={false}
-      action={closure && { label: t('booking.closures.reopen'), onPress: () => void askAndReopen() }}
+      action={
+        closure && { label: t('booking.closures.reopen'), onPress: () => void askAndReopen() }
+      }
       footer={closure && closure.appointmentCount > 0 && <ClearClosure closure={closure} />}
     >
       <PagedList

@@ -18,13 +18,28 @@ export function ClosuresScreen(): ReactElement {
       narrow
       title={t('booking.closures.title')}
       scroll={false}
-      footer={<Button icon="add" label={t('booking.closures.add')} onPress={() => router.push('/staff/closures/new')} />}
+      footer={
+        <Button
+          icon="add"
+          label={t('booking.closures.add')}
+          onPress={() => router.push('/staff/closures/new')}
+        />
+      }
     >
       <PagedList
         query={closures}
         items={closures.items}
-        renderItem={(closure) => <ClosureCard closure={closure} onPress={() => router.push(`/staff/closures/${closure.id}`)} />}
-        empty={{ icon: 'moon-outline', title: t('booking.closures.empty'), message: t('booking.closures.hint') }}
+        renderItem={(closure) => (
+          <ClosureCard
+            closure={closure}
+            onPress={() => router.push(`/staff/closures/${closure.id}`)}
+          />
+        )}
+        empty={{
+          icon: 'moon-outline',
+          title: t('booking.closures.empty'),
+          message: t('booking.closures.hint'),
+        }}
       />
     </Page>
   );

@@ -21,7 +21,13 @@ import { confirm, showToast } from '@/components/modal';
 import { useFormat, useRead, useStaffPractice, useWrite, type WriteResult } from '@/hooks';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const USUAL = { weekdays: [1, 2, 3, 4, 5], from: '09:00', to: '12:00', durationMin: 20, capacity: 1 };
+const USUAL = {
+  weekdays: [1, 2, 3, 4, 5],
+  from: '09:00',
+  to: '12:00',
+  durationMin: 20,
+  capacity: 1,
+};
 const hoursFormSchema = openingSchema.safeExtend({ weekdays: z.array(weekdaySchema).min(1) });
 
 const leave = (): void => goBack('/staff/hours');
@@ -38,7 +44,14 @@ function RemoveHours({ id }: { id: string }): ReactElement {
     });
     if (sure && (await remove.run({ params: { id } })).ok) leave();
   };
-  return <Button variant="quietDanger" label={t('booking.hours.remove')} busy={remove.busy} onPress={() => void askAndRemove()} />;
+  return (
+    <Button
+      variant="quietDanger"
+      label={t('booking.hours.remove')}
+      busy={remove.busy}
+      onPress={() => void askAndRemove()}
+    />
+  );
 }
 
 function HoursForm({ template }: { template?: SlotTemplate }): ReactElement {
@@ -84,14 +97,27 @@ function HoursForm({ template }: { template?: SlotTemplate }): ReactElement {
         {(field) => <field.MultiChoiceField label={t('booking.field.weekdays')} options={days} />}
       </form.AppField>
       <Cells>
-        <form.AppField name="from">{(field) => <field.TimeField label={t('booking.field.from')} />}</form.AppField>
-        <form.AppField name="to">{(field) => <field.TimeField label={t('booking.field.to')} />}</form.AppField>
+        <form.AppField name="from">
+          {(field) => <field.TimeField label={t('booking.field.from')} />}
+        </form.AppField>
+        <form.AppField name="to">
+          {(field) => <field.TimeField label={t('booking.field.to')} />}
+        </form.AppField>
       </Cells>
-      <form.AppField name="durationMin">{(field) => <field.NumberField label={t('booking.field.durationMin')} />}</form.AppField>
-      <form.AppField name="capacity">
-        {(field) => <field.NumberField label={t('booking.field.capacity')} help={t('booking.field.capacityHelp')} />}
+      <form.AppField name="durationMin">
+        {(field) => <field.NumberField label={t('booking.field.durationMin')} />}
       </form.AppField>
-      <Text variant="secondary">{t(template ? 'booking.hours.bookingsStay' : 'booking.hours.overlap')}</Text>
+      <form.AppField name="capacity">
+        {(field) => (
+          <field.NumberField
+            label={t('booking.field.capacity')}
+            help={t('booking.field.capacityHelp')}
+          />
+        )}
+      </form.AppField>
+      <Text variant="secondary">
+        {t(template ? 'booking.hours.bookingsStay' : 'booking.hours.overlap')}
+      </Text>
       {template && <RemoveHours id={template.id} />}
     </FormPage>
   );
@@ -109,7 +135,9 @@ export function EditHoursScreen(): ReactElement {
   if (template) return <HoursForm template={template} />;
   return (
     <FormPage title={t('booking.hours.edit')}>
-      <QueryView query={hours}>{() => <MessageView icon="time-outline" title={t('errors.not_found')} />}</QueryView>
+      <QueryView query={hours}>
+        {() => <MessageView icon="time-outline" title={t('errors.not_found')} />}
+      </QueryView>
     </FormPage>
   );
 }

@@ -1,4 +1,8 @@
-import { listSingleSlots, listSlotTemplates, type SlotTemplate } from '@vetpractice/contract/booking';
+import {
+  listSingleSlots,
+  listSlotTemplates,
+  type SlotTemplate,
+} from '@vetpractice/contract/booking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +49,13 @@ export function HoursScreen(): ReactElement {
       narrow
       title={t('booking.hours.title')}
       scroll={false}
-      footer={<Button icon="add" label={t('booking.hours.add')} onPress={() => router.push('/staff/hours/new')} />}
+      footer={
+        <Button
+          icon="add"
+          label={t('booking.hours.add')}
+          onPress={() => router.push('/staff/hours/new')}
+        />
+      }
     >
       <PagedList
         header={
@@ -53,7 +63,10 @@ export function HoursScreen(): ReactElement {
             <QueryView query={hours}>{({ items }) => <Week hours={items} />}</QueryView>
             <Section
               title={t('booking.single.title')}
-              action={{ label: t('booking.single.add'), onPress: () => router.push('/staff/hours/single') }}
+              action={{
+                label: t('booking.single.add'),
+                onPress: () => router.push('/staff/hours/single'),
+              }}
             />
           </>
         }

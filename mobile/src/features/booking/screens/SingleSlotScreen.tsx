@@ -1,6 +1,12 @@
 import { because } from '@vetpractice/contract/api';
 import { capacitySchema, createSlot, durationSchema } from '@vetpractice/contract/booking';
-import { dateAt, dateSchema, instantAt, timeOfDaySchema, type ZoneOffsets } from '@vetpractice/contract/time';
+import {
+  dateAt,
+  dateSchema,
+  instantAt,
+  timeOfDaySchema,
+  type ZoneOffsets,
+} from '@vetpractice/contract/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,14 +20,25 @@ import { now } from '@/utils/clock';
 /** A day and a time on the practice's clock become the slot's start. */
 function slotFormSchema(offsets: ZoneOffsets): z.ZodType<z.input<typeof createSlot.body>> {
   return z
-    .object({ date: dateSchema, time: timeOfDaySchema, durationMin: durationSchema, capacity: capacitySchema })
-    .transform(({ date, time, ...slot }) => ({ ...slot, start: instantAt(date, time, offsets) ?? '' }))
+    .object({
+      date: dateSchema,
+      time: timeOfDaySchema,
+      durationMin: durationSchema,
+      capacity: capacitySchema,
+    })
+    .transform(({ date, time, ...slot }) => ({
+      ...slot,
+      start: instantAt(date, time, offsets) ?? '',
+    }))
     .refine(({ start }) => start !== '', {
       ...because('time_skipped', 'The clocks skip this time'),
       path: ['time'],
       abort: true,
     })
-    .refine(({ start }) => start > now(), { ...because('time_passed', 'That time has already passed'), path: ['time'] });
+    .refine(({ start }) => start > now(), {
+      ...because('time_passed', 'That time has already passed'),
+      path: ['time'],
+    });
 }
 
 export function SingleSlotScreen(): ReactElement {
@@ -31,7 +48,12 @@ export function SingleSlotScreen(): ReactElement {
   const [today] = useState(() => dateAt(now(), offsets));
   const form = useSchemaForm({
     schema: slotFormSchema(offsets),
-    defaultValues: { date: today, time: undefined as string | undefined, durationMin: 20, capacity: 1 },
+    defaultValues: {
+      date: today,
+      time: undefined as string | undefined,
+      durationMin: 20,
+      capacity: 1,
+    },
     submit: (slot) => create.run({ body: { ...slot, practiceId } }),
     errorFields: { practice_closed: 'date' },
     onSaved: () => {
@@ -40,12 +62,26 @@ export function SingleSlotScreen(): ReactElement {
     },
   });
   return (
-    <FormPage title={t('booking.single.add')} footer={<SubmitButton form={form} label={t('booking.single.publish')} />}>
-      <form.AppField name="date">{(field) => <field.DateField label={t('booking.field.date')} />}</form.AppField>
-      <form.AppField name="time">{(field) => <field.TimeField label={t('booking.field.time')} />}</form.AppField>
-      <form.AppField name="durationMin">{(field) => <field.NumberField label={t('booking.field.durationMin')} />}</form.AppField>
+    <FormPage
+      title={t('booking.single.add')}
+      footer={<SubmitButton form={form} label={t('booking.single.publish')} />}
+    >
+      <form.AppField name="date">
+        {(field) => <field.DateField label={t('booking.field.date')} />}
+      </form.AppField>
+      <form.AppField name="time">
+        {(field) => <field.TimeField label={t('booking.field.time')} />}
+      </form.AppField>
+      <form.AppField name="durationMin">
+        {(field) => <field.NumberField label={t('booking.field.durationMin')} />}
+      </form.AppField>
       <form.AppField name="capacity">
-        {(field) => <field.NumberField label={t('booking.field.capacity')} help={t('booking.field.capacityHelp')} />}
+        {(field) => (
+          <field.NumberField
+            label={t('booking.field.capacity')}
+            help={t('booking.field.capacityHelp')}
+          />
+        )}
       </form.AppField>
     </FormPage>
   );

@@ -28,8 +28,16 @@ function Links({ visit, practice }: { visit: Appointment; practice: Practice }):
         onPress={() => router.push(`/staff/client/${visit.clientId}`)}
       />
       {phone && <Row icon="call-outline" title={phone} onPress={() => dial(phone)} />}
-      <Row icon="paw-outline" title={t('booking.openFile')} onPress={() => router.push(`/staff/pet/${visit.petId}`)} />
-      <Row icon="today-outline" title={t('booking.openDay')} onPress={() => router.dismissTo({ pathname: '/staff/today', params: { date } })} />
+      <Row
+        icon="paw-outline"
+        title={t('booking.openFile')}
+        onPress={() => router.push(`/staff/pet/${visit.petId}`)}
+      />
+      <Row
+        icon="today-outline"
+        title={t('booking.openDay')}
+        onPress={() => router.dismissTo({ pathname: '/staff/today', params: { date } })}
+      />
     </RowGroup>
   );
 }

@@ -7,7 +7,13 @@ import { Button, QueryView, Row, RowGroup } from '@/components/common';
 import { useFormat, usePages } from '@/hooks';
 
 /** Who did what to the appointment, the latest first. */
-export function MoveRecord({ visit, practice }: { visit: Appointment; practice: Practice }): ReactElement {
+export function MoveRecord({
+  visit,
+  practice,
+}: {
+  visit: Appointment;
+  practice: Practice;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const moves = usePages(listAppointmentMoves, { params: { id: visit.id }, query: { limit: 20 } });
@@ -22,7 +28,9 @@ export function MoveRecord({ visit, practice }: { visit: Appointment; practice: 
               subtitle={[by, format.dateTime(at, practice)].filter(Boolean).join(' · ')}
             />
           ))}
-          {moves.hasNextPage && <Button variant="quiet" label={t('common.showMore')} onPress={moves.loadMore} />}
+          {moves.hasNextPage && (
+            <Button variant="quiet" label={t('common.showMore')} onPress={moves.loadMore} />
+          )}
         </RowGroup>
       )}
     </QueryView>

@@ -1,4 +1,9 @@
-import { cancelAppointment, cancelDeadline, moveRefusal, type Appointment } from '@vetpractice/contract/booking';
+import {
+  cancelAppointment,
+  cancelDeadline,
+  moveRefusal,
+  type Appointment,
+} from '@vetpractice/contract/booking';
 import type { Practice } from '@vetpractice/contract/practice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +16,13 @@ import { requireOnline, useFormat, useNow, useWrite } from '@/hooks';
 import { BookButton } from '../BookButton';
 
 /** Move and Cancel or, past the limit, why not and whom to ring. */
-export function OwnerChanges({ visit, practice }: { visit: Appointment; practice: Practice }): ReactElement | null {
+export function OwnerChanges({
+  visit,
+  practice,
+}: {
+  visit: Appointment;
+  practice: Practice;
+}): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const cancel = useWrite(cancelAppointment);
@@ -20,7 +31,10 @@ export function OwnerChanges({ visit, practice }: { visit: Appointment; practice
   if (refusal === 'cancel_too_late') {
     return (
       <>
-        <Callout title={t('booking.limit.passed')} message={t('booking.limit.callUs', { count: practice.cancelHours })} />
+        <Callout
+          title={t('booking.limit.passed')}
+          message={t('booking.limit.callUs', { count: practice.cancelHours })}
+        />
         <PhoneButton phone={practice.phone} />
       </>
     );
@@ -43,9 +57,21 @@ export function OwnerChanges({ visit, practice }: { visit: Appointment; practice
   const deadline = format.dateTime(cancelDeadline(visit.start, practice.cancelHours), practice);
   return (
     <>
-      <BookButton variant="outline" icon="swap-horizontal-outline" label={t('booking.move.title')} params={{ moveId: visit.id }} />
-      <Button variant="quietDanger" label={t('booking.cancel.action')} busy={cancel.busy} onPress={() => void askAndCancel()} />
-      <Text variant="caption" centered>{t('booking.limit.until', { when: deadline })}</Text>
+      <BookButton
+        variant="outline"
+        icon="swap-horizontal-outline"
+        label={t('booking.move.title')}
+        params={{ moveId: visit.id }}
+      />
+      <Button
+        variant="quietDanger"
+        label={t('booking.cancel.action')}
+        busy={cancel.busy}
+        onPress={() => void askAndCancel()}
+      />
+      <Text variant="caption" centered>
+        {t('booking.limit.until', { when: deadline })}
+      </Text>
     </>
   );
 }

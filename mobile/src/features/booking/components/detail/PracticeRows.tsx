@@ -10,18 +10,31 @@ import { dial } from '@/features/checkin/services/phone';
 import { addToCalendar } from '../../services/addToCalendar';
 import { calendarEntry } from '../../services/calendarEntry';
 
-export function PracticeRows({ visit, practice }: { visit: Appointment; practice: Practice }): ReactElement {
+export function PracticeRows({
+  visit,
+  practice,
+}: {
+  visit: Appointment;
+  practice: Practice;
+}): ReactElement {
   const { t } = useTranslation();
   const { name, address, phone } = practice;
   const add = (): void => {
-    addToCalendar(calendarEntry(visit, practice)).catch(() => showToast(t('booking.calendarFailed'), 'bad'));
+    addToCalendar(calendarEntry(visit, practice)).catch(() =>
+      showToast(t('booking.calendarFailed'), 'bad'),
+    );
   };
   return (
     <RowGroup>
       <Row icon="location-outline" title={name} subtitle={address ?? undefined} />
       {phone && <Row icon="call-outline" title={phone} onPress={() => dial(phone)} />}
       {isOneOf(visit.state, PLANNED_STATES) && (
-        <Row icon="calendar-outline" title={t('booking.addToCalendar')} subtitle={t('booking.minutes', { count: visit.durationMin })} onPress={add} />
+        <Row
+          icon="calendar-outline"
+          title={t('booking.addToCalendar')}
+          subtitle={t('booking.minutes', { count: visit.durationMin })}
+          onPress={add}
+        />
       )}
     </RowGroup>
   );

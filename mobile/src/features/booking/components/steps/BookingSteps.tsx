@@ -1,4 +1,9 @@
-import { bookAppointment, bookingInputSchema, MAX_NOTE_LENGTH, type Slot } from '@vetpractice/contract/booking';
+import {
+  bookAppointment,
+  bookingInputSchema,
+  MAX_NOTE_LENGTH,
+  type Slot,
+} from '@vetpractice/contract/booking';
 import type { Pet } from '@vetpractice/contract/pets';
 import type { Practice } from '@vetpractice/contract/practice';
 import { router } from 'expo-router';
@@ -36,11 +41,19 @@ function givenReason({ reasons }: Practice, suggested?: string): string | undefi
 }
 
 export function stepsAfterPet(practice: Practice, suggestedReason?: string): Step[] {
-  return givenReason(practice, suggestedReason) ? ['time', 'confirm'] : ['reason', 'time', 'confirm'];
+  return givenReason(practice, suggestedReason)
+    ? ['time', 'confirm']
+    : ['reason', 'time', 'confirm'];
 }
 
 /** From the reason to the booking, for an owner and for the desk. */
-export function BookingSteps({ pet, practice, suggestedReason, petAsked, onBack }: BookingStepsProps): ReactElement {
+export function BookingSteps({
+  pet,
+  practice,
+  suggestedReason,
+  petAsked,
+  onBack,
+}: BookingStepsProps): ReactElement {
   const { t } = useTranslation();
   const forStaff = useMode() === 'staff';
   const draft = useStored<{ reason?: string; note?: string }>(`booking.${pet.id}`);
@@ -50,7 +63,9 @@ export function BookingSteps({ pet, practice, suggestedReason, petAsked, onBack 
   const [slot, setSlot] = useState<Slot>();
 
   const steps = stepsAfterPet(practice, suggestedReason);
-  const reason = givenReason(practice, suggestedReason) ?? practice.reasons.find((each) => each === draft.value?.reason);
+  const reason =
+    givenReason(practice, suggestedReason) ??
+    practice.reasons.find((each) => each === draft.value?.reason);
   const note = draft.value?.note ?? '';
   const noteIssue = bookingInputSchema.shape.note.safeParse(note).error?.issues[0];
   const index = reason ? Math.max(steps.indexOf(reached), 0) : 0;
@@ -100,7 +115,10 @@ export function BookingSteps({ pet, practice, suggestedReason, petAsked, onBack 
   const send = async (): Promise<void> => {
     const result = await book.run({ body: { petId: pet.id, slotId: slot.id, reason, note } });
     if (result.ok) {
-      showToast(t(result.reply.state === 'requested' ? 'booking.requested' : 'booking.booked'), 'good');
+      showToast(
+        t(result.reply.state === 'requested' ? 'booking.requested' : 'booking.booked'),
+        'good',
+      );
       router.replace(appointmentLink(result.reply.id));
       draft.clear();
     } else if (refusal.handle(result.error)) {
@@ -114,7 +132,14 @@ export function BookingSteps({ pet, practice, suggestedReason, petAsked, onBack 
       key="confirm"
       {...page}
       prompt={t('booking.ask.confirm')}
-      footer={<Button label={label} busy={book.busy} disabled={Boolean(noteIssue)} onPress={() => void send()} />}
+      footer={
+        <Button
+          label={label}
+          busy={book.busy}
+          disabled={Boolean(noteIssue)}
+          onPress={() => void send()}
+        />
+      }
     >
       <BookingSummary pet={pet} practice={practice} reason={reason} slot={slot} />
       <TextBox

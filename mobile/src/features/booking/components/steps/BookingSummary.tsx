@@ -33,7 +33,11 @@ export function BookingSummary({ pet, practice, reason, slot }: BookingSummaryPr
         {forStaff ? (
           <Row icon="person-outline" title={pet.ownerName} />
         ) : (
-          <Row icon="location-outline" title={practice.name} subtitle={practice.address ?? undefined} />
+          <Row
+            icon="location-outline"
+            title={practice.name}
+            subtitle={practice.address ?? undefined}
+          />
         )}
       </RowGroup>
       {!forStaff && (

@@ -1,4 +1,9 @@
-import { getAppointment, moveAppointment, type Appointment, type Slot } from '@vetpractice/contract/booking';
+import {
+  getAppointment,
+  moveAppointment,
+  type Appointment,
+  type Slot,
+} from '@vetpractice/contract/booking';
 import type { Practice } from '@vetpractice/contract/practice';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +31,9 @@ function Steps({ visit, practice }: { visit: Appointment; practice: Practice }):
   if (!slot || !confirming) {
     return (
       <StepPage key="time" {...page} step={1} prompt={t('booking.move.ask')}>
-        <Text variant="secondary" centered>{present}</Text>
+        <Text variant="secondary" centered>
+          {present}
+        </Text>
         <SlotPicker
           practice={practice}
           chosen={slot}
@@ -59,7 +66,9 @@ function Steps({ visit, practice }: { visit: Appointment; practice: Practice }):
       step={2}
       prompt={t('booking.ask.confirm')}
       onBack={() => setConfirming(false)}
-      footer={<Button label={t('booking.move.confirm')} busy={move.busy} onPress={() => void send()} />}
+      footer={
+        <Button label={t('booking.move.confirm')} busy={move.busy} onPress={() => void send()} />
+      }
     >
       <BookingSummary pet={pet} practice={practice} reason={visit.reason} slot={slot} />
       <Text variant="secondary">{t('booking.move.keeps')}</Text>

@@ -5,7 +5,18 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, Card, ChipGroup, MessageView, MonthGrid, QueryView, Row, Section, Text } from '@/components/common';
+import {
+  Button,
+  Callout,
+  Card,
+  ChipGroup,
+  MessageView,
+  MonthGrid,
+  QueryView,
+  Row,
+  Section,
+  Text,
+} from '@/components/common';
 import { PhoneButton } from '@/features/checkin/components/PhoneButton';
 import { useFormat, useMode, useNow, usePages, useRead } from '@/hooks';
 
@@ -21,11 +32,21 @@ interface SlotPickerProps {
 
 const FRESH = { persist: false, staleTime: 0 };
 
-function DaySlots({ practice, day, chosen, leaving, onPick }: SlotPickerProps & { day: CalendarDate }): ReactElement {
+function DaySlots({
+  practice,
+  day,
+  chosen,
+  leaving,
+  onPick,
+}: SlotPickerProps & { day: CalendarDate }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const slots = usePages(listSlots, { query: { practiceId: practice.id, from: day, to: day } }, FRESH);
+  const slots = usePages(
+    listSlots,
+    { query: { practiceId: practice.id, from: day, to: day } },
+    FRESH,
+  );
   // Two vets free at the same time are one choice.
   const offered = slots.items
     .filter((slot) => slot.start > now && slot.id !== leaving)
@@ -41,14 +62,19 @@ function DaySlots({ practice, day, chosen, leaving, onPick }: SlotPickerProps & 
           ) : (
             <ChipGroup
               label={t('booking.time.free')}
-              options={offered.map((slot) => ({ value: slot, label: format.time(slot.start, practice.offsets) }))}
+              options={offered.map((slot) => ({
+                value: slot,
+                label: format.time(slot.start, practice.offsets),
+              }))}
               value={offered.find((slot) => slot.id === chosen?.id)}
               onChange={onPick}
             />
           )
         }
       </QueryView>
-      {slots.hasNextPage && <Button variant="quiet" label={t('common.showMore')} onPress={slots.loadMore} />}
+      {slots.hasNextPage && (
+        <Button variant="quiet" label={t('common.showMore')} onPress={slots.loadMore} />
+      )}
     </Section>
   );
 }
