@@ -29,6 +29,8 @@ export const booking: typeof english = {
   why: 'Grund',
   whyHelp: 'Der Tierhalter sieht diesen Text.',
   noApp: 'Ohne App: Änderungen bitte telefonisch mitteilen.',
+  phone: '{{phone}} anrufen',
+  documents: 'Dokumente',
   openFile: 'Akte öffnen',
   openDay: 'Diesen Tag anzeigen',
   state: {

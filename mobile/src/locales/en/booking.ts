@@ -26,6 +26,8 @@ export const booking = {
   why: 'Reason',
   whyHelp: 'The owner will read this.',
   noApp: 'Has no app, so phone about any change.',
+  phone: 'Phone {{phone}}',
+  documents: 'Documents',
   openFile: "Open the pet's file",
   openDay: 'Show that day',
   state: {

@@ -4,12 +4,12 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/common';
-import { VisitPicture } from '@/features/checkin/components/VisitPicture';
 import { useMode } from '@/hooks';
 
 import { useWhen } from '../hooks/useWhen';
 import { appointmentStatus } from '../services/appointmentStatus';
 import { appointmentLink } from '../services/links';
+import { VisitPicture } from './VisitPicture';
 
 interface AppointmentCardProps {
   visit: Appointment;

@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout, Text } from '@/components/common';
-import { PhoneButton } from '@/features/checkin/components/PhoneButton';
 
 import { AppointmentCard } from './AppointmentCard';
 import { StaffActions } from './StaffActions';
+import { PhoneButton } from './PhoneButton';
 
 /** An appointment that the desk has to deal with. */
 export const DeskCard = memo(function DeskCard({ visit }: { visit: Appointment }): ReactElement {

@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout, Card, QueryView, Text } from '@/components/common';
+import { Button, Callout, Card, QueryView, Section, Text } from '@/components/common';
 import { Page } from '@/components/layout';
 import { DocumentList } from '@/features/documents/components/DocumentList';
 import { requireOnline, useFormat, useNow, usePractice, useRead } from '@/hooks';
@@ -60,7 +60,11 @@ export function AppointmentScreen(): ReactElement {
           <>
             <VisitHero visit={visit} />
             {visit.state === 'requested' && <Callout message={t('booking.awaiting')} />}
-            <DocumentList documents={visit.documents} mode="owner" />
+            {visit.documents.length > 0 && (
+              <Section title={t('booking.documents')}>
+                <DocumentList documents={visit.documents} mode="owner" />
+              </Section>
+            )}
             {practice && <PracticeRows visit={visit} practice={practice} />}
             {visit.note && (
               <Card variant="filled" title={t('booking.note')}>

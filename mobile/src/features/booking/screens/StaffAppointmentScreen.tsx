@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, QueryView, Row, RowGroup, Text } from '@/components/common';
 import { Page, Split } from '@/components/layout';
-import { dial } from '@/features/checkin/services/phone';
 import { DocumentList } from '@/features/documents/components/DocumentList';
+import { SendDocumentButton } from '@/features/documents/components/SendDocumentButton';
 import { usePractice, useRead } from '@/hooks';
+import { dial } from '@/utils/dial';
 
 import { MoveRecord } from '../components/detail/MoveRecord';
 import { VisitHero } from '../components/detail/VisitHero';
@@ -66,6 +67,7 @@ export function StaffAppointmentScreen(): ReactElement {
               </Card>
             )}
             <DocumentList documents={visit.documents} mode="staff" />
+            <SendDocumentButton appointment={visit} />
             {practice && <MoveRecord visit={visit} practice={practice} />}
           </Split>
         )}

@@ -10,10 +10,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Callout, Text } from '@/components/common';
 import { confirm, showToast } from '@/components/modal';
-import { PhoneButton } from '@/features/checkin/components/PhoneButton';
 import { requireOnline, useFormat, useNow, useWrite } from '@/hooks';
 
 import { BookButton } from '../BookButton';
+import { PhoneButton } from '../PhoneButton';
 
 /** Move and Cancel or, past the limit, why not and whom to ring. */
 export function OwnerChanges({

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '@/components/common';
 import { showToast } from '@/components/modal';
-import { dial } from '@/features/checkin/services/phone';
+import { dial } from '@/utils/dial';
 
 import { addToCalendar } from '../../services/addToCalendar';
 import { calendarEntry } from '../../services/calendarEntry';

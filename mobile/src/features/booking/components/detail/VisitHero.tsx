@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout, Hero, Text } from '@/components/common';
-import { VisitPicture } from '@/features/checkin/components/VisitPicture';
 
 import { useWhen } from '../../hooks/useWhen';
 import { appointmentStatus } from '../../services/appointmentStatus';
+import { VisitPicture } from '../VisitPicture';
 
 export function VisitHero({ visit }: { visit: Appointment }): ReactElement {
   const { t } = useTranslation();

@@ -17,8 +17,9 @@ import {
   Section,
   Text,
 } from '@/components/common';
-import { PhoneButton } from '@/features/checkin/components/PhoneButton';
 import { useFormat, useMode, useNow, usePages, useRead } from '@/hooks';
+
+import { PhoneButton } from '../PhoneButton';
 
 interface SlotPickerProps {
   practice: Practice;

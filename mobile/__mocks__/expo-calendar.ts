@@ -1,0 +1,1 @@
+export const createEventInCalendarAsync = jest.fn(async () => ({ action: 'saved' }));
