@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import axe from 'axe-core';
 
 /** Fails on anything that axe rates serious or critical, and on a page that scrolls sideways. */
@@ -34,7 +34,7 @@ export function seen(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
-export function button(page: Page, name: string | RegExp) {
+export function button(page: Page | Locator, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 

@@ -1,9 +1,10 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { Subject } from '@vetpractice/contract/api';
+import type { User } from '@vetpractice/contract/auth';
 
 import { ApiError } from '../api';
-import { useSession } from '../session';
-import { dropRead, saveRead } from './storedReads';
+import { staffLinks, useSession } from '../session';
+import { dropAllReads, dropRead, saveRead } from './storedReads';
 
 export interface ReadMeta extends Record<string, unknown> {
   subjects: readonly Subject[];
@@ -46,6 +47,22 @@ queryCache.subscribe((event) => {
   if (meta?.persist) void saveRead(queryHash, { data: state.data, updatedAt: state.dataUpdatedAt });
 });
 
-useSession.subscribe((session, before) => {
-  if (before.user && session.user?.id !== before.user.id) queryClient.clear();
+/** The practices a user works at, and the client records that are theirs. */
+function reachOf(user: User): string[] {
+  return [
+    ...staffLinks(user).map((link) => link.practiceId),
+    ...user.links.flatMap((link) => link.clientId ?? []),
+  ];
+}
+
+useSession.subscribe(({ user }, { user: before }) => {
+  if (!before || user === before) return;
+  if (user?.id !== before.id) return queryClient.clear();
+  // Removed from a team, or detached from a client: what was read then is no longer theirs.
+  const reach = reachOf(user);
+  if (reachOf(before).some((id) => !reach.includes(id))) {
+    void dropAllReads().then(() =>
+      queryClient.resetQueries({ predicate: (query) => query.meta !== undefined }),
+    );
+  }
 });

@@ -16,8 +16,16 @@ export function dropRead(hash: string): Promise<void> {
   return userStorage.remove(PREFIX + hash);
 }
 
+async function storedHashes(): Promise<string[]> {
+  return (await userStorage.keys(PREFIX)).map((key) => key.slice(PREFIX.length));
+}
+
+export async function dropAllReads(): Promise<void> {
+  await Promise.all((await storedHashes()).map(dropRead));
+}
+
 async function dropOlderHalf(): Promise<void> {
-  const hashes = (await userStorage.keys(PREFIX)).map((key) => key.slice(PREFIX.length));
+  const hashes = await storedHashes();
   const rows = await Promise.all(
     hashes.map(async (hash) => ({ hash, updatedAt: (await loadRead(hash))?.updatedAt ?? 0 })),
   );

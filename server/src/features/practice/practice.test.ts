@@ -1,0 +1,130 @@
+import { createInvitation, getMe, redeemInvitation } from '@vetpractice/contract/auth';
+import { listPets } from '@vetpractice/contract/pets';
+import {
+  getPractice,
+  listTeam,
+  removeTeamMember,
+  renewCheckinSecret,
+  updatePractice,
+  updateTeamMember,
+} from '@vetpractice/contract/practice';
+import { expect, test } from 'vitest';
+
+import { openLive } from '../../../test/liveClient';
+import { openWorld } from '../../../test/localWorld';
+
+const world = await openWorld();
+
+async function secretOf(id: string) {
+  const [row] = await world.sql('select checkin_secret from practices where id = $1', [id]);
+  return row.checkin_secret;
+}
+
+test('a manager changes the settings, which owners hear of and read without the secret', async () => {
+  const practice = await world.practice();
+  const params = { id: practice.id };
+  const owner = await practice.owner();
+  const live = await openLive(world.url, owner.token);
+  const body = { autoAccept: false, cancelHours: 48, taxNumber: '12/345/678', rooms: ['Blue'] };
+
+  await practice.manager.call(updatePractice, {
+    params,
+    body: { ...body, timezone: 'america/new york', phone: '' },
+  });
+  await live.waitFor({ subject: 'practice' });
+  live.close();
+  const read = await owner.call(getPractice, { params });
+  expect(read).toMatchObject({ ...body, timezone: 'America/New_York', phone: null });
+  expect(JSON.stringify(read)).not.toContain(await secretOf(practice.id));
+});
+
+test.each([
+  [{ timezone: 'Mars/Olympus' }, 'timezone'],
+  [{ bookingDays: 366 }, 'bookingDays'],
+  [{ cancelHours: -1 }, 'cancelHours'],
+  [{ reasons: [] }, 'reasons'],
+  [{ reasons: ['Dental', 'dental '] }, 'reasons'],
+])('%j is refused beside its field, and nothing changes', async (bad, path) => {
+  const { id, manager } = await world.practice();
+  const answer = await manager.attempt(updatePractice, {
+    params: { id },
+    body: { name: 'Renamed', ...bad },
+  });
+  expect(answer).toMatchObject({ status: 400, body: { fields: [{ path }] } });
+  expect((await manager.call(getPractice, { params: { id } })).name).not.toBe('Renamed');
+});
+
+test("a manager's routes answer 403 to others of the practice, and 404 to strangers", async () => {
+  const practice = await world.practice();
+  const [desk, owner] = [await practice.staff(), await practice.owner()];
+  const stranger = (await world.practice()).manager;
+  // A role belongs to one link: managing another practice counts for nothing here.
+  const ownerHere = await practice.owner({ email: (await world.practice()).manager.email });
+  const request = { params: { id: practice.id, userId: desk.id }, body: {} };
+
+  for (const endpoint of [updatePractice, renewCheckinSecret, listTeam, updateTeamMember, removeTeamMember]) {
+    const input = endpoint.method === 'PATCH' ? request : { params: request.params };
+    const answers = await Promise.all(
+      [desk, owner, ownerHere, stranger].map((person) => person.attempt(endpoint, input)),
+    );
+    expect(answers.map(({ status }) => status), endpoint.summary).toEqual([403, 403, 403, 404]);
+  }
+  expect((await stranger.attempt(getPractice, { params: request.params })).status).toBe(404);
+});
+
+test('removing staff takes effect at once, and changes the check-in secret as asking does', async () => {
+  const practice = await world.practice();
+  const { id, manager } = practice;
+  const desk = await practice.staff();
+  const spare = await manager.call(createInvitation, { body: { email: desk.email, role: 'vet' } });
+  const live = await openLive(world.url, desk.token);
+  const secrets = [await secretOf(id)];
+
+  await manager.call(removeTeamMember, { params: { id, userId: desk.id } });
+  await live.waitFor({ subject: 'account' });
+  live.close();
+  expect((await desk.attempt(createInvitation, { body: { email: desk.email } })).status).toBe(403);
+  const back = await desk.attempt(redeemInvitation, { body: { invitationCode: spare.code } });
+  expect(back.status).toBe(422);
+  expect((await manager.call(listTeam, { params: { id } })).items).toMatchObject([{ id: manager.id }]);
+
+  secrets.push(await secretOf(id));
+  await manager.call(renewCheckinSecret, { params: { id } });
+  secrets.push(await secretOf(id));
+  expect(new Set(secrets).size).toBe(3);
+});
+
+test('removed staff who keep pets at the practice stay owners there', async () => {
+  const practice = await world.practice();
+  const { email, id: userId } = await practice.staff({}, 'vet');
+  const both = await practice.owner({ email });
+  expect(both.user.links).toMatchObject([{ role: 'vet', clientId: expect.any(String) }]);
+
+  await practice.manager.call(removeTeamMember, { params: { id: practice.id, userId } });
+  expect((await both.call(getMe)).links).toMatchObject([{ role: 'owner', clientId: both.clientId }]);
+  expect((await both.attempt(listPets)).status).toBe(200);
+});
+
+test('the last manager can be neither removed nor demoted, even by two at once', async () => {
+  const practice = await world.practice();
+  const { id, manager } = practice;
+  const second = await practice.staff();
+  const member = (userId: string) => ({ params: { id, userId } });
+
+  for (const answer of [
+    await manager.attempt(removeTeamMember, member(manager.id)),
+    await manager.attempt(updateTeamMember, { ...member(manager.id), body: { manager: false } }),
+  ]) {
+    expect(answer).toMatchObject({ status: 409, body: { code: 'last_manager' } });
+  }
+
+  await manager.call(updateTeamMember, { ...member(second.id), body: { manager: true } });
+  const answers = await Promise.all([
+    manager.attempt(removeTeamMember, member(second.id)),
+    second.attempt(removeTeamMember, member(manager.id)),
+  ]);
+  expect(answers.filter(({ status }) => status === 204)).toHaveLength(1);
+  expect(
+    await world.sql('select 1 from practice_links where practice_id = $1 and manager', [id]),
+  ).toHaveLength(1);
+});
