@@ -21,6 +21,7 @@ const start = await world.now();
 beforeEach(() => world.setNow(start));
 
 async function daysLater(days: number, ms = 0) {
+  await world.runJobs();
   await world.setNow(addMs(start, days * DAY_MS + ms));
   await world.runJobs();
 }

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { buildHistory } from '../../../test/fixtures/history';
 import { openWorld } from '../../../test/localWorld';
 import type { Person } from '../../../test/world';
-import { features } from '..';
+import { FEATURES } from '..';
 
 const world = await openWorld();
 const [north, south] = [await world.practice(), await world.practice()];
@@ -14,7 +14,7 @@ const owner = await south.owner({ email: atNorth.email });
 const northern = await buildHistory(north, owner, { petName: 'Nordlicht' });
 const southern = await buildHistory(south, owner, { petName: 'Suedwind' });
 
-const endpoints = features
+const endpoints = FEATURES
   .flatMap((feature) => feature.routes.map((route) => route.endpoint))
   .filter(({ access }) => access !== 'public');
 
