@@ -74,7 +74,11 @@ test('Acceptance check 2: an expired invitation blocks sign-up, and a new one th
   await expect(seen(page, 'Add your first pet')).toBeVisible();
 });
 
-test('sign-in waits for the server, and the long link signs in', async ({ world, owner, openPage }) => {
+test('sign-in waits for the server, and the long link signs in', async ({
+  world,
+  owner,
+  openPage,
+}) => {
   const page = await openPage(null);
   await field(page, 'E-mail address').fill(owner.email);
   await page.route('**/api/**', (route) => route.abort());

@@ -62,7 +62,8 @@ test('an invitation link signs a new user up; a typo can be corrected; detaching
   await waitFor(async () => expect((await ben.call(getMe)).pushToken).toBe(`live:${ben.id}`));
   await waitFor(() => expect(useLiveStatus.getState().silent).toBe(false));
   await ben.call(createPet, { body: { name: 'Bruno', species: 'dog' } });
-  const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const stored = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   await waitFor(async () => expect(await stored()).toContain('Bruno'));
   expect(await stored()).not.toContain(useSession.getState().token);
 

@@ -17,7 +17,7 @@ export const auth: typeof english = {
   sentAgain: 'Ein neuer Code ist unterwegs',
   otherAddress: 'Adresse ändern',
   haveInvitation: 'Ich habe eine Einladung',
-  haveAccount: 'Ich habe schon ein Konto',
+  noInvitation: 'Ohne Einladung anmelden',
   newHere: 'Sie sind neu hier. Geben Sie den Einladungscode Ihrer Praxis ein.',
   invitationCode: 'Einladungscode',
   invitationFor: 'Die Einladung muss an {{email}} gegangen sein.',

@@ -14,7 +14,7 @@ export const auth = {
   sentAgain: 'A new code is on its way',
   otherAddress: 'Change address',
   haveInvitation: 'I have an invitation',
-  haveAccount: 'I already have an account',
+  noInvitation: 'Sign in without an invitation',
   newHere: 'You are new here. Enter the invitation code from your practice.',
   invitationCode: 'Invitation code',
   invitationFor: 'It must have been sent to {{email}}.',

@@ -47,7 +47,7 @@ export async function restoreSession(): Promise<void> {
 export async function startSession(token: string, user: User): Promise<void> {
   await secrets.write(TOKEN_KEY, token);
   const mode = canUseMode(user, 'staff') ? 'staff' : 'owner';
-  useSession.setState({ ...NO_SESSION, known: true, token, user, mode });
+  useSession.setState({ known: true, token, user, mode, leftByChoice: false });
 }
 
 /** Forgets the user on this device. `signOut` also tells the server. */

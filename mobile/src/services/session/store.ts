@@ -13,6 +13,8 @@ export interface Session {
   staffPracticeId: string | null;
   /** After a sign-out, as against a 401, the next user is not led back to the same page. */
   leftByChoice: boolean;
+  /** Where a link pointed, while the user signs in. */
+  heldTarget: string | null;
 }
 
 export const NO_SESSION: Omit<Session, 'known'> = {
@@ -21,6 +23,7 @@ export const NO_SESSION: Omit<Session, 'known'> = {
   mode: 'owner',
   staffPracticeId: null,
   leftByChoice: false,
+  heldTarget: null,
 };
 
 export const useSession = create<Session>(() => ({ known: false, ...NO_SESSION }));

@@ -1,7 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createInvitation, deleteAccount, getMe, requestCode, updateMe } from '@vetpractice/contract/auth';
+import {
+  createInvitation,
+  deleteAccount,
+  getMe,
+  requestCode,
+  updateMe,
+} from '@vetpractice/contract/auth';
 import { getAppointment } from '@vetpractice/contract/booking';
 import { CLOSE_UNAUTHORIZED } from '@vetpractice/contract/live';
 import { createClient, listPets } from '@vetpractice/contract/pets';
@@ -73,8 +79,16 @@ test('a second deletion has its own 30 days', async () => {
 });
 
 test("30 days after a deletion the person's details are only in what the practice must keep", async () => {
-  const [practice, second, third] = [await world.practice(), await world.practice(), await world.practice()];
-  const person = { name: 'Ottilie Quastenfloss', phone: '0171 90817263', address: 'Zirbelgasse 77' };
+  const [practice, second, third] = [
+    await world.practice(),
+    await world.practice(),
+    await world.practice(),
+  ];
+  const person = {
+    name: 'Ottilie Quastenfloss',
+    phone: '0171 90817263',
+    address: 'Zirbelgasse 77',
+  };
   const owner = await practice.owner({ email: 'ottilie.q@example.com' });
   const { email } = owner;
   await owner.call(updateMe, { body: person });
@@ -110,7 +124,10 @@ test('the last manager cannot delete their account, and a deleted manager does n
   expect((await manager.attempt(deleteAccount)).body.code).toBe('last_manager');
 
   const second = await practice.staff();
-  await manager.call(updateTeamMember, { params: { id, userId: second.id }, body: { manager: true } });
+  await manager.call(updateTeamMember, {
+    params: { id, userId: second.id },
+    body: { manager: true },
+  });
   await manager.call(deleteAccount);
   expect((await second.attempt(deleteAccount)).body.code).toBe('last_manager');
 

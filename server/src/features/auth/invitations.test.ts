@@ -55,7 +55,11 @@ test('an invitation lasts 14 days unless staff say otherwise', async () => {
 
 test("staff list and revoke their own practice's invitations; the team's are a manager's", async () => {
   const practice = await world.practice();
-  const [desk, owner, other] = [await practice.staff(), await practice.owner(), await world.practice()];
+  const [desk, owner, other] = [
+    await practice.staff(),
+    await practice.owner(),
+    await world.practice(),
+  ];
   const person = await ownerElsewhere();
   const { email } = person;
   const forOwner = await desk.call(createInvitation, { body: { email } });

@@ -1,4 +1,10 @@
-import { createInvitation, getMe, requestCode, signOut, verifyCode } from '@vetpractice/contract/auth';
+import {
+  createInvitation,
+  getMe,
+  requestCode,
+  signOut,
+  verifyCode,
+} from '@vetpractice/contract/auth';
 import { CLOSE_UNAUTHORIZED } from '@vetpractice/contract/live';
 import { addMs, DAY_MS, MINUTE_MS } from '@vetpractice/contract/time';
 import { expect, test } from 'vitest';

@@ -14,9 +14,9 @@ const owner = await south.owner({ email: atNorth.email });
 const northern = await buildHistory(north, owner, { petName: 'Nordlicht' });
 const southern = await buildHistory(south, owner, { petName: 'Suedwind' });
 
-const endpoints = FEATURES
-  .flatMap((feature) => feature.routes.map((route) => route.endpoint))
-  .filter(({ access }) => access !== 'public');
+const endpoints = FEATURES.flatMap((feature) =>
+  feature.routes.map((route) => route.endpoint),
+).filter(({ access }) => access !== 'public');
 
 /** Everything that any list answers this person, asked with and without naming a practice. */
 async function everyList(person: Person, practiceId: string) {

@@ -62,12 +62,21 @@ test("a manager's routes answer 403 to others of the practice, and 404 to strang
   const ownerHere = await practice.owner({ email: (await world.practice()).manager.email });
   const request = { params: { id: practice.id, userId: desk.id }, body: {} };
 
-  for (const endpoint of [updatePractice, renewCheckinSecret, listTeam, updateTeamMember, removeTeamMember]) {
+  for (const endpoint of [
+    updatePractice,
+    renewCheckinSecret,
+    listTeam,
+    updateTeamMember,
+    removeTeamMember,
+  ]) {
     const input = endpoint.method === 'PATCH' ? request : { params: request.params };
     const answers = await Promise.all(
       [desk, owner, ownerHere, stranger].map((person) => person.attempt(endpoint, input)),
     );
-    expect(answers.map(({ status }) => status), endpoint.summary).toEqual([403, 403, 403, 404]);
+    expect(
+      answers.map(({ status }) => status),
+      endpoint.summary,
+    ).toEqual([403, 403, 403, 404]);
   }
   expect((await stranger.attempt(getPractice, { params: request.params })).status).toBe(404);
 });
@@ -86,7 +95,9 @@ test('removing staff takes effect at once, and changes the check-in secret as as
   expect((await desk.attempt(createInvitation, { body: { email: desk.email } })).status).toBe(403);
   const back = await desk.attempt(redeemInvitation, { body: { invitationCode: spare.code } });
   expect(back.status).toBe(422);
-  expect((await manager.call(listTeam, { params: { id } })).items).toMatchObject([{ id: manager.id }]);
+  expect((await manager.call(listTeam, { params: { id } })).items).toMatchObject([
+    { id: manager.id },
+  ]);
 
   secrets.push(await secretOf(id));
   await manager.call(renewCheckinSecret, { params: { id } });
@@ -101,7 +112,9 @@ test('removed staff who keep pets at the practice stay owners there', async () =
   expect(both.user.links).toMatchObject([{ role: 'vet', clientId: expect.any(String) }]);
 
   await practice.manager.call(removeTeamMember, { params: { id: practice.id, userId } });
-  expect((await both.call(getMe)).links).toMatchObject([{ role: 'owner', clientId: both.clientId }]);
+  expect((await both.call(getMe)).links).toMatchObject([
+    { role: 'owner', clientId: both.clientId },
+  ]);
   expect((await both.attempt(listPets)).status).toBe(200);
 });
 

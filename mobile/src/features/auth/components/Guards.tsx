@@ -21,8 +21,7 @@ function ToWelcome(): ReactNode {
   const navigation = useNavigation();
   const href = useUnstableGlobalHref();
   const leave = (): void => {
-    if (!useSession.getState().leftByChoice) holdTarget(href);
-    useSession.setState({ leftByChoice: false });
+    holdTarget(href);
     // No page of the last user stays in the history.
     if (navigation.getState()?.index) router.dismissAll();
     router.replace('/welcome');

@@ -135,7 +135,7 @@ export function VerifyStep({
       {!unknownAddress && (
         <Button
           variant="outline"
-          label={t(joining ? 'auth.haveAccount' : 'auth.haveInvitation')}
+          label={t(joining ? 'auth.noInvitation' : 'auth.haveInvitation')}
           onPress={() => setJoining(!joining)}
         />
       )}

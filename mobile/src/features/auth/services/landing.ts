@@ -2,7 +2,7 @@ import type { PracticeLink } from '@vetpractice/contract/auth';
 import { router } from 'expo-router';
 import type { Href } from 'expo-router';
 
-import { chooseStaffPractice, setMode } from '@/services/session';
+import { chooseStaffPractice, setMode, useSession } from '@/services/session';
 import type { Mode } from '@/services/session';
 
 export const START_PAGES = { owner: '/', staff: '/staff/today' } as const satisfies Record<
@@ -10,18 +10,19 @@ export const START_PAGES = { owner: '/', staff: '/staff/today' } as const satisf
   Href
 >;
 
-let heldTarget: Href | undefined;
-
 /** Remembers where a link pointed while the user signs in. */
 export function holdTarget(href: string): void {
-  heldTarget = href as Href;
+  useSession.setState(({ leftByChoice }) => ({
+    heldTarget: leftByChoice ? null : href,
+    leftByChoice: false,
+  }));
 }
 
 /** Where to go after signing in. */
 export function takeTarget(mode: Mode): Href {
-  const target = heldTarget ?? START_PAGES[mode];
-  heldTarget = undefined;
-  return target;
+  const { heldTarget } = useSession.getState();
+  useSession.setState({ heldTarget: null });
+  return (heldTarget as Href | null) ?? START_PAGES[mode];
 }
 
 /** Opens a mode's first page, with no history behind it. */
