@@ -1,95 +1,98 @@
 import type { EndpointInput, EndpointReply, Page } from '@vetpractice/contract/api';
-import {
-  MAX_RANGE_DAYS,
-  type listFreeDays,
-  type listSlots,
-  type Slot,
-} from '@vetpractice/contract/booking';
+import { MAX_RANGE_DAYS, type listFreeDays, type listSlots, type Slot } from '@vetpractice/contract/booking';
+import { addDays, dateAt, spanOfDays } from '@vetpractice/contract/time';
 import { and, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
 
 import { practiceFor } from '../../platform/caller';
-import type { CallerContext } from '../../platform/context';
+import type { CallerContext, Context } from '../../platform/context';
 import { keyset } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
+import { zoneOffsets } from '../../platform/zones';
+import { readPractice } from '../practice/readPractice';
 import { hasFreePlace } from './places';
 import { slots } from './tables';
 
-const practiceId = sql.placeholder('practiceId');
-const now = sql.placeholder('now');
-const zone = sql`(select timezone from practices where id = ${practiceId})`;
-const isFree = and(eq(slots.practiceId, practiceId), gt(slots.start, now), hasFreePlace);
-
-/** The first moment of a day in the practice's zone. */
-const dawnOf = (date: SQL): SQL => sql`((${date})::timestamp at time zone ${zone})`;
-const firstDay = sql`coalesce(${sql.placeholder('from')}::date, (${now}::timestamptz at time zone ${zone})::date)`;
-const lastDay = sql`coalesce(${sql.placeholder('to')}::date, ${firstDay} + ${MAX_RANGE_DAYS - 1}::int)`;
+type SlotQuery = EndpointInput<typeof listSlots>['query'];
 
 interface Statement {
   execute(values: Record<string, unknown>): Promise<Slot[]>;
   prepare(name: string): Pick<Statement, 'execute'>;
 }
 
+const given = sql.placeholder;
+const isFree = and(eq(slots.practiceId, given('practiceId')), gt(slots.start, given('now')), hasFreePlace);
+
 function selectFreeSlots(db: Db, after?: SQL): Statement {
+  const zoneHolds = sql`(select timezone from practices where id = ${given('practiceId')}) = ${given('zone')}`;
   return db
     .select({
       id: slots.id,
       practiceId: slots.practiceId,
-      // Spelt by the database: parsing and printing hundreds of dates would cost more than the query.
+      // Spelt by the database, which spares parsing and printing hundreds of dates.
       start: sql<string>`to_char(${slots.start} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
       durationMin: slots.durationMin,
       capacity: slots.capacity,
       booked: slots.booked,
     })
     .from(slots)
-    .where(
-      and(
-        isFree,
-        gte(slots.start, dawnOf(firstDay)),
-        lt(slots.start, dawnOf(sql`${lastDay} + 1`)),
-        after,
-      ),
-    )
+    .where(and(isFree, zoneHolds, gte(slots.start, given('start')), lt(slots.start, given('end')), after))
     .orderBy(slots.start, slots.id)
-    .limit(sql.placeholder('limit'));
+    .limit(given('limit'));
 }
 
 const firstPage = prepared('free_slots', selectFreeSlots);
 
-export async function listFreeSlots(
-  { db, clock, caller }: CallerContext,
-  { query }: EndpointInput<typeof listSlots>,
-): Promise<Page<Slot>> {
+/** Empty unless `zone` is the practice's. */
+async function pageInZone({ db, clock }: Context, practiceId: string, zone: string, query: SlotQuery): Promise<Page<Slot>> {
+  const now = clock.now();
+  const offsets = zoneOffsets(zone);
+  const from = query.from ?? dateAt(now, offsets);
+  const span = spanOfDays(from, query.to ?? addDays(from, MAX_RANGE_DAYS - 1), offsets);
   const { after, limit, page } = keyset(query, 'asc', [slots.start, slots.id]);
   const statement = after ? selectFreeSlots(db, after) : firstPage(db);
-  const rows = await statement.execute({
-    practiceId: practiceFor(caller, 'linked', query.practiceId),
-    now: clock.now(),
-    from: query.from ?? null,
-    to: query.to ?? null,
-    limit,
-  });
+  const rows = await statement.execute({ practiceId, zone, now, limit, ...span });
   return page(rows, ({ start, id }) => [start, id]);
 }
 
+/** Saves reading the practice first. The statement checks it, so it is never trusted. */
+const lastKnownZones = new Map<string, string>();
+
+export async function listFreeSlots(
+  context: CallerContext,
+  { query }: EndpointInput<typeof listSlots>,
+): Promise<Page<Slot>> {
+  const practiceId = practiceFor(context.caller, 'linked', query.practiceId);
+  const known = lastKnownZones.get(practiceId);
+  const page = known ? await pageInZone(context, practiceId, known, query) : { items: [] };
+  if (page.items.length > 0) return page;
+
+  const { timezone } = await readPractice(context, practiceId);
+  lastKnownZones.set(practiceId, timezone);
+  return timezone === known ? page : pageInZone(context, practiceId, timezone, query);
+}
+
+// By the practice's offsets: a PostgreSQL may not know a zone under the name that Node gives it.
+const offset = sql`(${given('minutes')}::int[])[width_bucket(${slots.start}, ${given('changes')}::timestamptz[])]`;
+const localDay = sql<string>`(${slots.start} at time zone 'UTC' + make_interval(mins => ${offset}))::date::text`;
+
 const freeDays = prepared('free_days', (db) =>
-  db
-    .selectDistinct({ day: sql<string>`(${slots.start} at time zone ${zone})::date::text` })
-    .from(slots)
-    .where(isFree)
-    .orderBy(sql`1`)
-    .limit(MAX_RANGE_DAYS),
+  db.selectDistinct({ day: localDay }).from(slots).where(isFree).orderBy(sql`1`).limit(MAX_RANGE_DAYS),
 );
 
 export async function readFreeDays(
   context: CallerContext,
   { query }: EndpointInput<typeof listFreeDays>,
 ): Promise<EndpointReply<typeof listFreeDays>> {
+  const practiceId = practiceFor(context.caller, 'linked', query.practiceId);
+  const { timezone, offsets } = await readPractice(context, practiceId);
   const rows = await freeDays(context.db).execute({
-    practiceId: practiceFor(context.caller, 'linked', query.practiceId),
+    practiceId,
     now: context.clock.now(),
+    changes: offsets.map((change) => change.from),
+    minutes: offsets.map((change) => change.minutes),
   });
   const days = rows.map((row) => row.day);
-  const first = await listFreeSlots(context, { query: { ...query, from: days[0], limit: 1 } });
+  const first = await pageInZone(context, practiceId, timezone, { from: days[0], limit: 1 });
   return { days, earliest: first.items[0] ?? null };
 }

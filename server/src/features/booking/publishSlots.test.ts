@@ -15,6 +15,7 @@ import {
   replaceSlotTemplate,
 } from '@vetpractice/contract/booking';
 import { createPet } from '@vetpractice/contract/pets';
+import { updatePractice } from '@vetpractice/contract/practice';
 import { beforeEach, expect, test } from 'vitest';
 
 import { usualReason } from '../../../test/fixtures/booking';
@@ -84,6 +85,14 @@ test('slots stay published 84 days ahead by themselves, once each', async () => 
     expect((await slotsOn(day)).map((slot) => slot.capacity)).toEqual([1, 1, 1]);
   }
   expect(await slotsOn('2027-01-13')).toHaveLength(2);
+});
+
+test("the hours follow a change of the practice's time zone", async () => {
+  const { desk, owner, template, timesOn } = await practiceWith({ from: '06:00', to: '06:20' });
+  expect(await timesOn()).toEqual(['05:00']);
+  await desk.call(updatePractice, { params: { id: template.practiceId }, body: { timezone: 'Asia/Tokyo' } });
+  expect(await timesOn()).toEqual(['21:00']);
+  expect((await owner.call(listFreeDays, { query: {} })).days[0]).toBe('2027-01-13');
 });
 
 test('the list of slots is paged, and its range is limited', async () => {
