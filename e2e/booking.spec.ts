@@ -6,6 +6,7 @@ import { updatePractice } from '@vetpractice/contract/practice';
 import type { Page } from '@playwright/test';
 
 import { bookVisit, publishSlot } from '../server/test/fixtures/booking';
+import { newEmail } from '../server/test/world';
 import { button, DESK, expect, expectAccessible, field, seen, test } from './support';
 
 const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
@@ -16,12 +17,16 @@ async function chooseEarliest(page: Page) {
   await button(page, /Earliest free time/).click();
 }
 
-test('Acceptance check 4: a booking is confirmed and brings four documents', async ({ practice, owner, openPage }) => {
+test('Acceptance check 4: a booking is confirmed and brings four documents', async ({
+  practice,
+  owner,
+  openPage,
+}) => {
   await publishSlot(practice);
   await addDog(owner);
   const page = await openPage(owner);
 
-  await button(page, 'Book appointment').click();
+  await button(page, /^Book/).first().click();
   await chooseEarliest(page);
   await expect(seen(page, 'Wed, 13 Jan, 10:00')).toBeVisible();
   await expectAccessible(page);
@@ -35,7 +40,11 @@ test('Acceptance check 4: a booking is confirmed and brings four documents', asy
   expect(items).toMatchObject([{ state: 'confirmed', pendingDocuments: { length: 4 } }]);
 });
 
-test('Acceptance check 5: the second owner sees "Slot just taken", and keeps what was entered', async ({ practice, owner, openPage }) => {
+test('Acceptance check 5: the second owner sees "Slot just taken", and keeps what was entered', async ({
+  practice,
+  owner,
+  openPage,
+}) => {
   await publishSlot(practice);
   await publishSlot(practice, { start: '2027-01-13T10:00:00Z' });
   const rival = await practice.owner({ name: 'Tom Weber' });
@@ -62,7 +71,11 @@ test('Acceptance check 5: the second owner sees "Slot just taken", and keeps wha
   ]);
 });
 
-test('a new practice publishes its hours, invites an owner, confirms the request, and the owner moves it', async ({ world, practice, openPage }) => {
+test('a new practice publishes its hours, invites an owner, confirms the request, and the owner moves it', async ({
+  world,
+  practice,
+  openPage,
+}) => {
   const desk = await openPage(practice.manager, '/staff/content', DESK);
   await button(desk, /Opening hours/).click();
   await button(desk, 'Add hours').click();
@@ -73,17 +86,33 @@ test('a new practice publishes its hours, invites an owner, confirms the request
   await expectAccessible(desk);
   await practice.manager.call(updatePractice, { params: practice, body: { autoAccept: false } });
 
-  const owner = await practice.owner();
-  const page = await openPage(owner, '/pet/new');
+  const email = newEmail();
+  await desk.goto('/staff/invite');
+  await field(desk, 'E-mail address').fill(email);
+  await button(desk, 'Send invitation').click();
+  await expect(seen(desk, `Invitation sent to ${email}`)).toBeVisible();
+  const [invitation] = await world.mails(email);
+
+  const page = await openPage(null, /\/invite\/\w+/.exec(invitation.text)![0]);
+  await field(page, 'E-mail address').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'Your name').fill('Anna Berg');
+  await field(page, 'One-time code').fill(await world.latestCode(email));
+  await button(page, 'Join the practice').click();
+  await button(page, 'Add pet').click();
   await field(page, 'Name').fill('Mia');
   await radio(page, 'Cat').click();
   await button(page, 'Save').click();
   await expect(page).not.toHaveURL('/pet/new');
   await page.goto('/appointments');
   await button(page, 'Book appointment').click();
+  await expect(radio(page, 'Other')).toBeVisible();
+  await expectAccessible(page);
   await radio(page, 'Vaccination').click();
   await expect(radio(page, 'Saturday, 16 January 2027')).toBeDisabled();
   await radio(page, 'Thursday, 14 January 2027').click();
+  await expect(radio(page, '08:30')).toBeVisible();
+  await expectAccessible(page);
   await radio(page, '08:30').click();
   await button(page, 'Send request').click();
   await expect(seen(page, /^Requested$/)).toBeVisible();
@@ -105,11 +134,16 @@ test('a new practice publishes its hours, invites an owner, confirms the request
   await button(page, 'Cancel appointment').click();
   await button(page, 'Yes, cancel').click();
   await expect(seen(page, /^Cancelled$/)).toBeVisible();
-  const news = (await world.mails(owner.email)).flatMap(({ subject }) => /^Appointment (\w+)/.exec(subject)?.[1] ?? []);
+  const news = (await world.mails(email)).flatMap(
+    ({ subject }) => /^Appointment (\w+)/.exec(subject)?.[1] ?? [],
+  );
   expect(news.sort()).toEqual(['cancelled', 'confirmed', 'moved', 'requested']);
 });
 
-test('the desk books for a new caller, then closes that day and moves the visit', async ({ practice, openPage }) => {
+test('the desk books for a new caller, then closes that day and moves the visit', async ({
+  practice,
+  openPage,
+}) => {
   await publishSlot(practice);
   await publishSlot(practice, { start: '2027-01-14T13:00:00Z' });
   const desk = await openPage(practice.manager, '/staff/book', DESK);
@@ -135,12 +169,18 @@ test('the desk books for a new caller, then closes that day and moves the visit'
   await expect(button(desk, 'Phone 030 5550199')).toBeVisible();
   await expectAccessible(desk);
   await button(desk, 'Move all').click();
-  await button(desk.getByRole('alertdialog'), 'Move').click();
+  await button(desk, 'Yes, move').click();
   await expect(seen(desk, 'No appointments in this time')).toBeVisible();
-  expect((await practice.manager.call(getAppointment, { params })).start).toBe('2027-01-14T13:00:00.000Z');
+  expect((await practice.manager.call(getAppointment, { params })).start).toBe(
+    '2027-01-14T13:00:00.000Z',
+  );
 });
 
-test('a summer visit booked in January goes into the calendar at its hour, and near it only the phone can cancel', async ({ world, openPage, setTime }) => {
+test('a summer visit booked in January goes into the calendar at its hour, and near it only the phone can cancel', async ({
+  world,
+  openPage,
+  setTime,
+}) => {
   const practice = await world.practice({ address: 'Hofweg 1, Hof; links' });
   const owner = await practice.owner();
   const visit = await bookVisit(practice, owner, { start: '2027-07-01T10:00:00+02:00' });
@@ -151,7 +191,11 @@ test('a summer visit booked in January goes into the calendar at its hour, and n
   await button(page, /Add to calendar/).click();
   const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
   expect(lines).toEqual(
-    expect.arrayContaining(['DTSTART:20270701T080000Z', 'DTEND:20270701T082000Z', 'LOCATION:Hofweg 1\\, Hof\\; links']),
+    expect.arrayContaining([
+      'DTSTART:20270701T080000Z',
+      'DTEND:20270701T082000Z',
+      'LOCATION:Hofweg 1\\, Hof\\; links',
+    ]),
   );
 
   await setTime('2027-06-30T09:00:00.000Z');
@@ -159,4 +203,5 @@ test('a summer visit booked in January goes into the calendar at its hour, and n
   await expect(seen(page, 'Too late to change online')).toBeVisible();
   await expect(button(page, 'Phone +49 30 5550100')).toBeVisible();
   await expect(button(page, 'Cancel appointment')).toHaveCount(0);
+  await expectAccessible(page);
 });

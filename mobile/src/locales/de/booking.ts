@@ -172,6 +172,7 @@ export const booking: typeof english = {
     affected_other: '{{count}} Termine',
     clear: 'Keine Termine in diesem Zeitraum',
     clearHint: 'Es ist nichts mehr zu verschieben oder abzusagen.',
+    moveYes: 'Ja, verschieben',
     moveAll: 'Alle verschieben',
     moveAsk_one: '{{count}} Termin verschieben?',
     moveAsk_other: '{{count}} Termine verschieben?',

@@ -166,6 +166,7 @@ export const booking = {
     affected_other: '{{count}} appointments',
     clear: 'No appointments in this time',
     clearHint: 'There is nothing left to move or cancel.',
+    moveYes: 'Yes, move',
     moveAll: 'Move all',
     moveAsk_one: 'Move {{count}} appointment?',
     moveAsk_other: 'Move {{count}} appointments?',

@@ -1,5 +1,10 @@
 import type { EndpointInput, EndpointReply, Page } from '@vetpractice/contract/api';
-import { MAX_RANGE_DAYS, type listFreeDays, type listSlots, type Slot } from '@vetpractice/contract/booking';
+import {
+  MAX_RANGE_DAYS,
+  type listFreeDays,
+  type listSlots,
+  type Slot,
+} from '@vetpractice/contract/booking';
 import { addDays, dateAt, spanOfDays } from '@vetpractice/contract/time';
 import { and, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
 
@@ -21,7 +26,11 @@ interface Statement {
 }
 
 const given = sql.placeholder;
-const isFree = and(eq(slots.practiceId, given('practiceId')), gt(slots.start, given('now')), hasFreePlace);
+const isFree = and(
+  eq(slots.practiceId, given('practiceId')),
+  gt(slots.start, given('now')),
+  hasFreePlace,
+);
 
 function selectFreeSlots(db: Db, after?: SQL): Statement {
   const zoneHolds = sql`(select timezone from practices where id = ${given('practiceId')}) = ${given('zone')}`;
@@ -36,7 +45,15 @@ function selectFreeSlots(db: Db, after?: SQL): Statement {
       booked: slots.booked,
     })
     .from(slots)
-    .where(and(isFree, zoneHolds, gte(slots.start, given('start')), lt(slots.start, given('end')), after))
+    .where(
+      and(
+        isFree,
+        zoneHolds,
+        gte(slots.start, given('start')),
+        lt(slots.start, given('end')),
+        after,
+      ),
+    )
     .orderBy(slots.start, slots.id)
     .limit(given('limit'));
 }
@@ -44,7 +61,12 @@ function selectFreeSlots(db: Db, after?: SQL): Statement {
 const firstPage = prepared('free_slots', selectFreeSlots);
 
 /** Empty unless `zone` is the practice's. */
-async function pageInZone({ db, clock }: Context, practiceId: string, zone: string, query: SlotQuery): Promise<Page<Slot>> {
+async function pageInZone(
+  { db, clock }: Context,
+  practiceId: string,
+  zone: string,
+  query: SlotQuery,
+): Promise<Page<Slot>> {
   const now = clock.now();
   const offsets = zoneOffsets(zone);
   const from = query.from ?? dateAt(now, offsets);
@@ -77,7 +99,12 @@ const offset = sql`(${given('minutes')}::int[])[width_bucket(${slots.start}, ${g
 const localDay = sql<string>`(${slots.start} at time zone 'UTC' + make_interval(mins => ${offset}))::date::text`;
 
 const freeDays = prepared('free_days', (db) =>
-  db.selectDistinct({ day: localDay }).from(slots).where(isFree).orderBy(sql`1`).limit(MAX_RANGE_DAYS),
+  db
+    .selectDistinct({ day: localDay })
+    .from(slots)
+    .where(isFree)
+    .orderBy(sql`1`)
+    .limit(MAX_RANGE_DAYS),
 );
 
 export async function readFreeDays(

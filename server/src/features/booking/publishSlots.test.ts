@@ -90,7 +90,10 @@ test('slots stay published 84 days ahead by themselves, once each', async () => 
 test("the hours follow a change of the practice's time zone", async () => {
   const { desk, owner, template, timesOn } = await practiceWith({ from: '06:00', to: '06:20' });
   expect(await timesOn()).toEqual(['05:00']);
-  await desk.call(updatePractice, { params: { id: template.practiceId }, body: { timezone: 'Asia/Tokyo' } });
+  await desk.call(updatePractice, {
+    params: { id: template.practiceId },
+    body: { timezone: 'Asia/Tokyo' },
+  });
   expect(await timesOn()).toEqual(['21:00']);
   expect((await owner.call(listFreeDays, { query: {} })).days[0]).toBe('2027-01-13');
 });

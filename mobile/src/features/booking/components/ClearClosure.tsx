@@ -21,7 +21,7 @@ export function ClearClosure({ closure }: { closure: Closure }): ReactElement {
     const sure = await confirm({
       title: t('booking.closures.moveAsk', { count }),
       message: t('booking.closures.moveHow'),
-      confirmLabel: t('booking.move.short'),
+      confirmLabel: t('booking.closures.moveYes'),
     });
     if (!sure) return;
     const result = await clear.run({ params, body: { action: 'move' } });
