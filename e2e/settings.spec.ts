@@ -1,4 +1,5 @@
 import { createInvitation, getMe } from '@vetpractice/contract/auth';
+import { createPet } from '@vetpractice/contract/pets';
 import { getPractice } from '@vetpractice/contract/practice';
 
 import { button, DESK, expect, expectAccessible, field, goOffline, seen, test } from './support';
@@ -156,7 +157,30 @@ test('someone with both roles switches mode in Settings, or by opening a link', 
   await page.goto('/staff/content');
   await button(page, 'Settings').click();
   await expect(button(page, /Switch to my pets/)).toBeVisible();
+  const { code } = await (
+    await world.practice()
+  ).manager.call(createInvitation, { body: { email } });
+  await page.goto(`/invite/${code}`);
+  await expectAccessible(page);
+  await button(page, 'Join the practice').click();
+  await expect(seen(page, 'Add your first pet')).toBeVisible();
+
+  await page.goto('/staff/content');
+  await expect(button(page, /Invite an owner/)).toBeVisible();
   await page.goto('/nowhere');
   await button(page, 'Go to the start').click();
   await expect(page).toHaveURL('/staff/today');
+});
+
+test('a return visit paints from the device before the server has answered', async ({
+  owner,
+  openPage,
+}) => {
+  await owner.call(createPet, { body: { name: 'Bruno', species: 'dog' } });
+  const page = await openPage(owner);
+  await expect(seen(page, 'Bruno')).toBeVisible();
+
+  await page.route('**/api/**', () => undefined);
+  await page.reload();
+  await expect(seen(page, 'Bruno')).toBeVisible();
 });

@@ -65,7 +65,10 @@ const devicePlugins: Plugins = [
   ['expo-local-authentication', { faceIDPermission: faceId }],
   ['expo-secure-store', { faceIDPermission: faceId, configureAndroidBackup: false }],
   './plugins/withoutRemotePush',
-  ['expo-notifications', { icon: './assets/notification-icon.png', color: DEEP_BLUE }],
+  [
+    'expo-notifications',
+    { icon: './assets/notification-icon.png', color: DEEP_BLUE, sounds: ['./assets/call.wav'] },
+  ],
   [
     'react-native-notify-kit',
     {
@@ -114,6 +117,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
+    // Plain http only on the local network, for a development server.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
@@ -131,6 +138,7 @@ const config: ExpoConfig = {
       'READ_CALENDAR',
       'WRITE_CALENDAR',
       'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },

@@ -2,13 +2,13 @@ import type { PracticeLink } from '@vetpractice/contract/auth';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Button, IconDisc, ListCard, MessageView, PillButton } from '@/components/common';
-import { FormPage } from '@/components/layout';
+import { FormPage, Inline } from '@/components/layout';
 import { Sheet } from '@/components/modal';
 import { RedeemForm } from '@/features/auth/components/RedeemForm';
 import { useUser } from '@/hooks';
+import { dial } from '@/utils/dial';
 
 function LinkCard({ link: { practice, role, manager } }: { link: PracticeLink }): ReactElement {
   const { t } = useTranslation();
@@ -21,13 +21,15 @@ function LinkCard({ link: { practice, role, manager } }: { link: PracticeLink })
       summary={address ?? undefined}
     >
       {phone && (
-        <PillButton
-          outlined
-          icon="call-outline"
-          label={phone}
-          accessibilityLabel={t('settings.practices.call', { name, phone })}
-          onPress={() => void Linking.openURL(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`)}
-        />
+        <Inline>
+          <PillButton
+            outlined
+            icon="call-outline"
+            label={phone}
+            accessibilityLabel={t('settings.practices.call', { name, phone })}
+            onPress={() => dial(phone)}
+          />
+        </Inline>
       )}
     </ListCard>
   );
