@@ -171,6 +171,9 @@ test('the desk books for a new caller, then closes that day and moves the visit'
   await button(desk, 'Move all').click();
   await button(desk, 'Yes, move').click();
   await expect(seen(desk, 'No appointments in this time')).toBeVisible();
+  await expect(seen(desk, 'Tell these owners by phone')).toBeVisible();
+  await expect(seen(desk, 'Thu, 14 Jan, 14:00')).toBeVisible();
+  await expectAccessible(desk);
   expect((await practice.manager.call(getAppointment, { params })).start).toBe(
     '2027-01-14T13:00:00.000Z',
   );
@@ -203,5 +206,45 @@ test('a summer visit booked in January goes into the calendar at its hour, and n
   await expect(seen(page, 'Too late to change online')).toBeVisible();
   await expect(button(page, 'Phone +49 30 5550100')).toBeVisible();
   await expect(button(page, 'Cancel appointment')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('on a small German phone, staff publish a single slot and decline its request with a reason', async ({ practice, owner, openPage }) => {
+  const small = { locale: 'de-DE', viewport: { width: 320, height: 640 } };
+  await practice.manager.call(updatePractice, { params: practice, body: { autoAccept: false } });
+  await addDog(owner);
+  const desk = await openPage(practice.manager, '/staff/hours', small);
+  await button(desk, 'Einzeltermin anlegen').click();
+  await field(desk, 'Beginn').fill('7:00');
+  await button(desk, 'Veröffentlichen').click();
+  await expect(seen(desk, 'Diese Zeit ist schon vorbei')).toBeVisible();
+  await expectAccessible(desk);
+  await field(desk, 'Datum').fill('13.1.2027');
+  await button(desk, 'Veröffentlichen').click();
+  await expect(seen(desk, '20 Minuten, 0 von 1 gebucht')).toBeVisible();
+  await expectAccessible(desk);
+
+  const page = await openPage(owner, '/book?reason=Surgery', small);
+  await expect(radio(page, '07:00')).toBeVisible();
+  await expectAccessible(page);
+  await radio(page, '07:00').click();
+  await button(page, 'Anfrage senden').click();
+  await expect(page).toHaveURL(/\/appointment\//);
+  await page.goto('/appointments');
+  await expect(seen(page, 'Angefragt')).toBeVisible();
+  await expectAccessible(page);
+
+  await desk.goto('/staff/requests');
+  await expect(button(desk, 'Ablehnen')).toBeVisible();
+  await expectAccessible(desk);
+  await button(desk, 'Ablehnen').click();
+  await field(desk, 'Grund').fill('Bitte erst zur Voruntersuchung');
+  await expectAccessible(desk);
+  await button(desk, 'Anfrage ablehnen').click();
+
+  await expect(seen(page, 'Keine anstehenden Termine')).toBeVisible();
+  await page.getByRole('tab', { name: 'Vergangen' }).click();
+  await button(page, /Abgelehnt/).click();
+  await expect(seen(page, 'Bitte erst zur Voruntersuchung')).toBeVisible();
   await expectAccessible(page);
 });

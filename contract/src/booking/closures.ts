@@ -90,8 +90,13 @@ export const clearClosure = endpoint({
   summary: 'Cancel all appointments in a closure, or move each to the next free slot after it',
   params: idParams,
   body: z.object({ action: z.enum(['cancel', 'move']), reason: optionalText(300) }),
-  /** `left` found no free slot and stay as they were. */
-  response: z.object({ done: z.number(), left: z.number() }),
+  response: z.object({
+    done: z.number(),
+    /** Found no free slot, and stay as they were. */
+    left: z.number(),
+    /** Those of `done` whose owners have no app, as they are now. */
+    toPhone: z.array(appointmentSchema),
+  }),
 });
 
 export const deleteClosure = endpoint({

@@ -173,11 +173,12 @@ export const booking: typeof english = {
     clear: 'Keine Termine in diesem Zeitraum',
     clearHint: 'Es ist nichts mehr zu verschieben oder abzusagen.',
     moveYes: 'Ja, verschieben',
+    toPhone: 'Bitte telefonisch informieren',
     moveAll: 'Alle verschieben',
     moveAsk_one: '{{count}} Termin verschieben?',
     moveAsk_other: '{{count}} Termine verschieben?',
     moveHow:
-      'Jeder erhält die nächste freie Zeit nach der Schließung. Wer eine E-Mail-Adresse hat, wird benachrichtigt; die anderen rufen Sie bitte an.',
+      'Jeder erhält die nächste freie Zeit nach der Schließung. Die Tierhalter erfahren es in der App und per E-Mail. Wer keine App hat, wird Ihnen danach zum Anrufen angezeigt.',
     moved_one: '{{count}} Termin verschoben',
     moved_other: '{{count}} Termine verschoben',
     left_one: 'Für {{count}} Termin war nichts frei',
@@ -186,7 +187,7 @@ export const booking: typeof english = {
     cancelAsk_one: '{{count}} Termin absagen?',
     cancelAsk_other: '{{count}} Termine absagen?',
     cancelHow:
-      'Wer eine E-Mail-Adresse hat, wird benachrichtigt. Rufen Sie die anderen vorher an: Sie verschwinden aus dieser Liste.',
+      'Die Tierhalter erfahren es in der App und per E-Mail. Wer keine App hat, wird Ihnen danach zum Anrufen angezeigt.',
     cancelYes: 'Termine absagen',
     reopen: 'Aufheben',
     reopenAsk: 'Schließzeit aufheben?',

@@ -167,11 +167,12 @@ export const booking = {
     clear: 'No appointments in this time',
     clearHint: 'There is nothing left to move or cancel.',
     moveYes: 'Yes, move',
+    toPhone: 'Tell these owners by phone',
     moveAll: 'Move all',
     moveAsk_one: 'Move {{count}} appointment?',
     moveAsk_other: 'Move {{count}} appointments?',
     moveHow:
-      'Each takes the next free slot after the closure. Owners with an e-mail address are told; phone the others.',
+      'Each takes the next free slot after the closure. Owners are told in the app and by e-mail. Those without the app are then listed for you to phone.',
     moved_one: '{{count}} appointment moved',
     moved_other: '{{count}} appointments moved',
     left_one: 'No free slot was found for {{count}} appointment',
@@ -180,7 +181,7 @@ export const booking = {
     cancelAsk_one: 'Cancel {{count}} appointment?',
     cancelAsk_other: 'Cancel {{count}} appointments?',
     cancelHow:
-      'Owners with an e-mail address are told. Phone the others first: they leave this list.',
+      'Owners are told in the app and by e-mail. Those without the app are then listed for you to phone.',
     cancelYes: 'Cancel appointments',
     reopen: 'Reopen',
     reopenAsk: 'Open this time again?',

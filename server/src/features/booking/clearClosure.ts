@@ -1,12 +1,14 @@
 import type { EndpointInput, EndpointReply } from '@vetpractice/contract/api';
 import type { clearClosure, Closure } from '@vetpractice/contract/booking';
-import { and, eq, gt, gte, notExists } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, not, notExists } from 'drizzle-orm';
 
 import type { CallerContext } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
+import { clients } from '../auth/tables';
 import { cancelAll } from './cancelFuture';
 import { findClosure, plannedDuring } from './closures';
 import { hasFreePlace, holdsPlace } from './places';
+import { readAppointments } from './readAppointments';
 import { reschedule } from './reschedule';
 import { appointments, slots } from './tables';
 
@@ -49,15 +51,21 @@ export async function clearRange(
 ): Promise<EndpointReply<typeof clearClosure>> {
   const closure = await findClosure(context, params.id);
   const inside = plannedDuring(closure, context.clock.now());
-  if (body.action === 'cancel') {
-    return { done: await cancelAll(context, inside, context.caller.userId, body.reason), left: 0 };
-  }
   const visits = await context.db
     .select()
     .from(appointments)
     .where(inside)
     .orderBy(appointments.start, appointments.createdAt);
-  for (const visit of visits) await moveBehind(context, closure, visit);
-  const left = await context.db.$count(appointments, inside);
-  return { done: visits.length - left, left };
+  const these = inArray(appointments.id, visits.map((visit) => visit.id));
+  if (body.action === 'cancel') {
+    await cancelAll(context, and(these, inside), context.caller.userId, body.reason);
+  } else {
+    for (const visit of visits) await moveBehind(context, closure, visit);
+  }
+  const left = await context.db.$count(appointments, and(these, inside));
+  const toPhone = await readAppointments(context, {
+    where: and(these, not(inside), isNull(clients.userId)),
+    limit: visits.length,
+  });
+  return { done: visits.length - left, left, toPhone };
 }

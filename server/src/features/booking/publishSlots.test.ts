@@ -161,6 +161,7 @@ test('a closure removes the slots it touches, and its appointments move or cance
   expect(await desk.call(clearClosure, { params: sick, body: { action: 'move' } })).toEqual({
     done: 2,
     left: 0,
+    toPhone: [],
   });
   expect((await read()).map(({ start }) => start)).toEqual([
     '2027-01-20T08:00:00.000Z',
@@ -175,6 +176,7 @@ test('a closure removes the slots it touches, and its appointments move or cance
   expect(await desk.call(clearClosure, { params: rest, body: { action: 'move' } })).toEqual({
     done: 0,
     left: 2,
+    toPhone: [],
   });
   await desk.call(clearClosure, { params: rest, body: { action: 'cancel', reason: 'Rebuilding' } });
   expect(await read()).toMatchObject(

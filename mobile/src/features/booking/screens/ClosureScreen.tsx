@@ -1,16 +1,19 @@
-import { deleteClosure, getClosure, listClosureAppointments } from '@vetpractice/contract/booking';
+import { deleteClosure, getClosure, listClosureAppointments, type Appointment } from '@vetpractice/contract/booking';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Section } from '@/components/common';
 import { goBack, Page } from '@/components/layout';
 import { PagedList } from '@/components/layout/PagedList';
 import { confirm } from '@/components/modal';
 import { usePages, useRead, useWrite } from '@/hooks';
 
+import { AppointmentCard } from '../components/AppointmentCard';
 import { ClearClosure } from '../components/ClearClosure';
 import { ClosureCard } from '../components/ClosureCard';
 import { DeskCard } from '../components/DeskCard';
+import { PhoneButton } from '../components/PhoneButton';
 
 export function ClosureScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +21,7 @@ export function ClosureScreen(): ReactElement {
   const { data: closure } = useRead(getClosure, { params });
   const visits = usePages(listClosureAppointments, { params, query: {} });
   const reopen = useWrite(deleteClosure);
+  const [toPhone, setToPhone] = useState<Appointment[]>([]);
 
   const askAndReopen = async (): Promise<void> => {
     const sure = await confirm({
@@ -35,10 +39,11 @@ export function ClosureScreen(): ReactElement {
       action={
         closure && { label: t('booking.closures.reopen'), onPress: () => void askAndReopen() }
       }
-      footer={closure && closure.appointmentCount > 0 && <ClearClosure closure={closure} />}
+      footer={closure && closure.appointmentCount > 0 && <ClearClosure closure={closure} onCleared={(more) => setToPhone([...toPhone, ...more])} />}
     >
       <PagedList
-        header={closure && <ClosureCard closure={closure} />}
+        header={<>{closure && <ClosureCard closure={closure} />}
+{toPhone.length > 0 && (<Section title={t('booking.closures.toPhone')}>{toPhone.map((visit) => (<AppointmentCard key={visit.id} visit={visit}><PhoneButton phone={visit.ownerPhone} /></AppointmentCard>))}</Section>)}</>}
         query={visits}
         items={visits.items}
         renderItem={(visit) => <DeskCard visit={visit} />}

@@ -1,8 +1,11 @@
 import type { Appointment } from '@vetpractice/contract/booking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Callout, Hero, Text } from '@/components/common';
+import { Callout, Hero, StatusPill, Text } from '@/components/common';
+import { Inline } from '@/components/layout';
+import { space } from '@/constants';
 
 import { useWhen } from '../../hooks/useWhen';
 import { appointmentStatus } from '../../services/appointmentStatus';
@@ -16,11 +19,13 @@ export function VisitHero({ visit }: { visit: Appointment }): ReactElement {
         avatar={<VisitPicture visit={visit} size={72} />}
         title={visit.petName}
         subtitle={visit.reason}
-        status={appointmentStatus(visit.state)}
       >
         <Text variant="rowTitle">{useWhen(visit)}</Text>
+<Inline style={styles.status}><StatusPill {...appointmentStatus(visit.state)} /></Inline>
       </Hero>
       {visit.stateReason && <Callout title={t('booking.why')} message={visit.stateReason} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ status: { marginTop: space.xs } });

@@ -4,6 +4,7 @@ import { dateAt, type CalendarDate } from '@vetpractice/contract/time';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -17,6 +18,7 @@ import {
   Section,
   Text,
 } from '@/components/common';
+import { space } from '@/constants';
 import { useFormat, useMode, useNow, usePages, useRead } from '@/hooks';
 
 import { PhoneButton } from '../PhoneButton';
@@ -116,7 +118,7 @@ export function SlotPicker(props: SlotPickerProps): ReactElement {
           return (
             <>
               {earliest.id !== leaving && (
-                <Card variant="cream">
+                <Card variant="cream" style={styles.earliest}>
                   <Row
                     icon="flash-outline"
                     title={format.dateTime(earliest.start, practice)}
@@ -144,3 +146,5 @@ export function SlotPicker(props: SlotPickerProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ earliest: { paddingVertical: space.xxs } });
