@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { updateMe } from '@vetpractice/contract/auth';
 import { getAppointment, listAppointments } from '@vetpractice/contract/booking';
 import { createPet } from '@vetpractice/contract/pets';
 import { updatePractice } from '@vetpractice/contract/practice';
@@ -209,10 +210,17 @@ test('a summer visit booked in January goes into the calendar at its hour, and n
   await expectAccessible(page);
 });
 
-test('on a small German phone, staff publish a single slot and decline its request with a reason', async ({ practice, owner, openPage }) => {
-  const small = { locale: 'de-DE', viewport: { width: 320, height: 640 } };
+test('on a small German phone, staff publish a single slot and decline its request with a reason', async ({
+  practice,
+  owner,
+  openPage,
+}) => {
+  const small = { viewport: { width: 320, height: 640 } };
   await practice.manager.call(updatePractice, { params: practice, body: { autoAccept: false } });
   await addDog(owner);
+  for (const person of [owner, practice.manager]) {
+    person.user = await person.call(updateMe, { body: { language: 'de' } });
+  }
   const desk = await openPage(practice.manager, '/staff/hours', small);
   await button(desk, 'Einzeltermin anlegen').click();
   await field(desk, 'Beginn').fill('7:00');

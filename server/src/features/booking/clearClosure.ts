@@ -56,7 +56,10 @@ export async function clearRange(
     .from(appointments)
     .where(inside)
     .orderBy(appointments.start, appointments.createdAt);
-  const these = inArray(appointments.id, visits.map((visit) => visit.id));
+  const these = inArray(
+    appointments.id,
+    visits.map((visit) => visit.id),
+  );
   if (body.action === 'cancel') {
     await cancelAll(context, and(these, inside), context.caller.userId, body.reason);
   } else {

@@ -39,7 +39,7 @@ export function StaffActions({ visit }: { visit: Appointment }): ReactElement | 
   };
   return (
     <>
-      <Cells minWidth={96}>
+      <Cells minWidth={136}>
         {may('confirm') && (
           <Button
             compact

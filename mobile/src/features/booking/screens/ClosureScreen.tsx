@@ -1,4 +1,9 @@
-import { deleteClosure, getClosure, listClosureAppointments, type Appointment } from '@vetpractice/contract/booking';
+import {
+  deleteClosure,
+  getClosure,
+  listClosureAppointments,
+  type Appointment,
+} from '@vetpractice/contract/booking';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,11 +44,28 @@ export function ClosureScreen(): ReactElement {
       action={
         closure && { label: t('booking.closures.reopen'), onPress: () => void askAndReopen() }
       }
-      footer={closure && closure.appointmentCount > 0 && <ClearClosure closure={closure} onCleared={(more) => setToPhone([...toPhone, ...more])} />}
+      footer={
+        closure &&
+        closure.appointmentCount > 0 && (
+          <ClearClosure closure={closure} onCleared={(more) => setToPhone([...toPhone, ...more])} />
+        )
+      }
     >
       <PagedList
-        header={<>{closure && <ClosureCard closure={closure} />}
-{toPhone.length > 0 && (<Section title={t('booking.closures.toPhone')}>{toPhone.map((visit) => (<AppointmentCard key={visit.id} visit={visit}><PhoneButton phone={visit.ownerPhone} /></AppointmentCard>))}</Section>)}</>}
+        header={
+          <>
+            {closure && <ClosureCard closure={closure} />}
+            {toPhone.length > 0 && (
+              <Section title={t('booking.closures.toPhone')}>
+                {toPhone.map((visit) => (
+                  <AppointmentCard key={visit.id} visit={visit}>
+                    <PhoneButton phone={visit.ownerPhone} />
+                  </AppointmentCard>
+                ))}
+              </Section>
+            )}
+          </>
+        }
         query={visits}
         items={visits.items}
         renderItem={(visit) => <DeskCard visit={visit} />}

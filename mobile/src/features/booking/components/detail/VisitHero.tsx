@@ -21,7 +21,9 @@ export function VisitHero({ visit }: { visit: Appointment }): ReactElement {
         subtitle={visit.reason}
       >
         <Text variant="rowTitle">{useWhen(visit)}</Text>
-<Inline style={styles.status}><StatusPill {...appointmentStatus(visit.state)} /></Inline>
+        <Inline style={styles.status}>
+          <StatusPill {...appointmentStatus(visit.state)} />
+        </Inline>
       </Hero>
       {visit.stateReason && <Callout title={t('booking.why')} message={visit.stateReason} />}
     </>

@@ -60,12 +60,14 @@ export function BookingSteps({
   const book = useWrite(bookAppointment, { quiet: true });
   const refusal = useSlotRefusal();
   const [reached, setReached] = useState<Step>('reason');
+  // Not only in the draft, which is cleared while this page still slides away.
+  const [chosenReason, setChosenReason] = useState<string>();
   const [slot, setSlot] = useState<Slot>();
 
   const steps = stepsAfterPet(practice, suggestedReason);
   const reason =
     givenReason(practice, suggestedReason) ??
-    practice.reasons.find((each) => each === draft.value?.reason);
+    practice.reasons.find((each) => each === (chosenReason ?? draft.value?.reason));
   const note = draft.value?.note ?? '';
   const noteIssue = bookingInputSchema.shape.note.safeParse(note).error?.issues[0];
   const index = reason ? Math.max(steps.indexOf(reached), 0) : 0;
@@ -88,6 +90,7 @@ export function BookingSteps({
           disabled={!draft.loaded}
           onChange={(chosen) => {
             draft.save({ reason: chosen, note });
+            setChosenReason(chosen);
             setReached('time');
           }}
         />
