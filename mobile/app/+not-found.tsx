@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/auth/screens/NotFoundScreen';
+export { UnknownPageScreen as default } from '@/features/auth/screens/UnknownPageScreen';

@@ -1,7 +1,7 @@
 import { PageStack } from '@/components/layout/PageStack';
 import { SignedOutOnly } from '@/features/auth/components/Guards';
 
-export default function AuthLayout(): React.JSX.Element {
+export default function SignedOutPages(): React.JSX.Element {
   return (
     <SignedOutOnly>
       <PageStack />

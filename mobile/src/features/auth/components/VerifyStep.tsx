@@ -20,6 +20,7 @@ import { errorText, hasCode } from '@/services/api';
 import { startSession } from '@/services/session';
 
 import { useSignInOnline } from '../hooks/useSignInOnline';
+import { MobileNumberField, OwnNameField } from './ContactFields';
 
 const returningSchema = verifyCode.body.pick({ email: true, code: true }).extend({
   code: verifyCode.body.shape.code.refine(
@@ -104,21 +105,8 @@ export function VerifyStep({
           <form.AppField name="invitationCode">
             {(field) => <field.TextField label={t('auth.invitationCode')} kind="code" />}
           </form.AppField>
-          <form.AppField name="name">
-            {(field) => <field.TextField label={t('auth.name')} kind="name" autoComplete="name" />}
-          </form.AppField>
-          <form.AppField name="phone">
-            {(field) => (
-              <field.TextField
-                label={t('auth.phone')}
-                help={t('auth.phoneHelp')}
-                kind="phone"
-                autoComplete="tel"
-                optional
-                submits
-              />
-            )}
-          </form.AppField>
+          <form.AppField name="name">{() => <OwnNameField />}</form.AppField>
+          <form.AppField name="phone">{() => <MobileNumberField submits />}</form.AppField>
         </>
       )}
       {refusal && (

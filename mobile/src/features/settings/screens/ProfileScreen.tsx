@@ -6,6 +6,7 @@ import { Card, DetailRow } from '@/components/common';
 import { SubmitButton, useSchemaForm } from '@/components/form';
 import { FormPage, goBack } from '@/components/layout';
 import { showToast } from '@/components/modal';
+import { MobileNumberField, OwnNameField } from '@/features/auth/components/ContactFields';
 import { useUser } from '@/hooks';
 
 import { useProfileWrite } from '../hooks/useProfileWrite';
@@ -31,20 +32,8 @@ export function ProfileScreen(): ReactElement {
       <Card variant="filled">
         <DetailRow label={t('auth.email')} value={email} />
       </Card>
-      <form.AppField name="name">
-        {(field) => <field.TextField label={t('auth.name')} kind="name" autoComplete="name" />}
-      </form.AppField>
-      <form.AppField name="phone">
-        {(field) => (
-          <field.TextField
-            label={t('auth.phone')}
-            help={t('auth.phoneHelp')}
-            kind="phone"
-            autoComplete="tel"
-            optional
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="name">{() => <OwnNameField />}</form.AppField>
+      <form.AppField name="phone">{() => <MobileNumberField />}</form.AppField>
       <form.AppField name="address">
         {(field) => (
           <field.TextField

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common';
 import { WelcomePage } from '@/components/layout';
 
-export function NotFoundScreen(): ReactElement {
+export function UnknownPageScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <WelcomePage title={t('app.notFound.title')} message={t('app.notFound.text')}>
