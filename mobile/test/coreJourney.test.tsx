@@ -20,7 +20,12 @@ async function signUp(email: string, invitationCode: string) {
 /** Turns the open date picker to a day. Android's dialog then closes; the wheel of iOS stays. */
 async function pickBirthDate(date: string) {
   if (!screen.queryByTestId('date-picker')) await press('Birth date');
-  fireEvent(screen.getByTestId('date-picker'), 'change', { type: 'set' }, new Date(`${date}T12:00Z`));
+  fireEvent(
+    screen.getByTestId('date-picker'),
+    'change',
+    { type: 'set' },
+    new Date(`${date}T12:00Z`),
+  );
 }
 
 async function ownerWithDog(practice) {
@@ -44,7 +49,9 @@ test('Acceptance check 1: a valid invitation leads to an empty Home, linked to t
 
   await screen.findByText('Add your first pet');
   await screen.findByText('Linden Veterinary Practice');
-  expect(await (await world.signIn(email)).call(getMe)).toMatchObject({ practiceIds: [practice.id] });
+  expect(await (await world.signIn(email)).call(getMe)).toMatchObject({
+    practiceIds: [practice.id],
+  });
 });
 
 test('Acceptance check 2: an expired invitation blocks sign-up', async () => {

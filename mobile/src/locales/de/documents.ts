@@ -54,7 +54,7 @@ export const documents: typeof english = {
   sent: 'Dokument gesendet',
 
   templates: {
-    title: 'Dokumentvorlagen',
+    title: 'Vorlagen',
     new: 'Neue Vorlage',
     edit: 'Vorlage bearbeiten',
     emptyTitle: 'Noch keine Vorlagen',

@@ -27,7 +27,7 @@ test('a new practice has four samples in its language, and only the history has 
   expect(templates.map(({ title, sample, fields }) => [title, sample, fields.length > 0])).toEqual([
     ['Behandlungsvertrag', true, false],
     ['Narkoseaufklärung', true, false],
-    ['Datenschutzvereinbarung', true, false],
+    ['Vereinbarung zum Datenschutz', true, false],
     ['Anamnesebogen', true, true],
   ]);
 });

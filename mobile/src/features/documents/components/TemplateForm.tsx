@@ -9,10 +9,11 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Callout } from '@/components/common';
+import { Callout } from '@/components/common';
 import { SubmitButton, useSchemaForm } from '@/components/form';
+import { FormDeleteButton } from '@/components/form/FormDeleteButton';
 import { FormPage, goBack } from '@/components/layout';
-import { confirm, showToast } from '@/components/modal';
+import { showToast } from '@/components/modal';
 import { useStaffPractice, useWrite } from '@/hooks';
 
 import { toTemplateInput, toTemplateValues } from '../services/templateValues';
@@ -41,19 +42,6 @@ export function TemplateForm({ template }: { template?: DocumentTemplate }): Rea
       leave();
     },
   });
-
-  const askAndDelete = async ({ id, title }: DocumentTemplate): Promise<void> => {
-    const agreed = await confirm({
-      title: t('documents.templates.deleteQuestion', { title }),
-      message: t('documents.templates.sentStay'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!agreed || !(await remove.run({ params: { id } })).ok) return;
-    // Nothing is left to save, so leaving asks no question.
-    form.reset();
-    leave();
-  };
 
   return (
     <FormPage
@@ -97,11 +85,14 @@ export function TemplateForm({ template }: { template?: DocumentTemplate }): Rea
       </form.AppField>
       <QuestionsEditor form={form} />
       {template && (
-        <Button
-          variant="quietDanger"
+        <FormDeleteButton
+          form={form}
           label={t('documents.templates.delete')}
+          question={t('documents.templates.deleteQuestion', { title: template.title })}
+          consequence={t('documents.templates.sentStay')}
           busy={remove.busy}
-          onPress={() => void askAndDelete(template)}
+          remove={() => remove.run({ params: { id: template.id } })}
+          onDeleted={leave}
         />
       )}
     </FormPage>

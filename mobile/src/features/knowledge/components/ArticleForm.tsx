@@ -11,10 +11,11 @@ import { SPECIES } from '@vetpractice/contract/pets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipGroup } from '@/components/common';
+import { ChipGroup } from '@/components/common';
 import { SubmitButton, useSchemaForm } from '@/components/form';
+import { FormDeleteButton } from '@/components/form/FormDeleteButton';
 import { Column, FormPage, goBack } from '@/components/layout';
-import { confirm, showToast } from '@/components/modal';
+import { showToast } from '@/components/modal';
 import { useRead, useStaffPractice, useWrite } from '@/hooks';
 
 const leave = (): void => goBack('/staff/articles');
@@ -44,15 +45,6 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
       leave();
     },
   });
-
-  const askAndDelete = async ({ id, title }: Article): Promise<void> => {
-    const question = { title: t('knowledge.deleteQuestion', { title }), destructive: true };
-    if (!(await confirm({ ...question, confirmLabel: t('common.delete') }))) return;
-    if (!(await remove.run({ params: { id } })).ok) return;
-    // Nothing is left to save, so leaving asks no question.
-    form.reset();
-    leave();
-  };
 
   return (
     <FormPage
@@ -106,11 +98,13 @@ export function ArticleForm({ article }: { article?: Article }): ReactElement {
         )}
       </form.AppField>
       {article && (
-        <Button
-          variant="quietDanger"
+        <FormDeleteButton
+          form={form}
           label={t('knowledge.delete')}
+          question={t('knowledge.deleteQuestion', { title: article.title })}
           busy={remove.busy}
-          onPress={() => void askAndDelete(article)}
+          remove={() => remove.run({ params: { id: article.id } })}
+          onDeleted={leave}
         />
       )}
     </FormPage>

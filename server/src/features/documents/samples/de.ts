@@ -20,7 +20,7 @@ export const germanSamples: SampleTexts = {
     ],
   },
   privacy: {
-    title: 'Datenschutzvereinbarung',
+    title: 'Vereinbarung zum Datenschutz',
     paragraphs: [
       'Die Praxis speichert meinen Namen und meine Kontaktdaten, die Akte meines Tieres, meine Termine und meine Rechnungen, um mein Tier zu behandeln und die Behandlung abzurechnen.',
       'An Labore, weiterbehandelnde Praxen und Zahlungsdienste gibt sie Daten nur weiter, soweit Behandlung oder Zahlung es erfordern, an Behörden nur, wenn das Gesetz es verlangt.',
