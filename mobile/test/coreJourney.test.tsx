@@ -2,7 +2,7 @@ import { createInvitation, getMe } from '@vetpractice/contract/auth';
 import { bookAppointment, listAppointments } from '@vetpractice/contract/booking';
 import { createPet, listPets } from '@vetpractice/contract/pets';
 
-import { bookVisit, publishSlot, usualReason } from '../../server/test/fixtures/booking';
+import { publishSlot, usualReason } from '../../server/test/fixtures/booking';
 import { newEmail } from '../../server/test/world';
 import { fill, fireEvent, openApp, press, screen, setTime, world } from './app';
 
