@@ -56,7 +56,7 @@ const typedDigits = z
 export const codeEntrySchema = z.object({
   code: typedDigits.refine(
     (code) => code.length === CHECKIN_DIGITS,
-    because('checkin_code_incomplete', 'Enter all 6 digits'),
+    because('code_incomplete', 'Enter all 6 digits'),
   ),
 });
 

@@ -1,12 +1,6 @@
 import { endpoint, idSchema, listOf, pageQuery } from '../api';
 import { type Appointment, appointmentSchema, isOneOf, RELEASED_STATES } from '../booking';
-import {
-  type CalendarDate,
-  dateAt,
-  dateSchema,
-  type Instant,
-  type ZoneOffsets,
-} from '../time';
+import { type CalendarDate, dateAt, dateSchema, type Instant, type ZoneOffsets } from '../time';
 import { isInProgress } from './queue';
 
 /** In the order in which they need reception's attention. */

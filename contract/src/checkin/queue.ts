@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { blankAsNull, endpoint, idParams, idSchema, listOf, optionalText, phoneSchema } from '../api';
+import {
+  blankAsNull,
+  endpoint,
+  idParams,
+  idSchema,
+  listOf,
+  optionalText,
+  phoneSchema,
+} from '../api';
 import { type Appointment, appointmentSchema, QUEUE_HOURS, waitLocationSchema } from '../booking';
 import { petNameSchema, speciesSchema } from '../pets';
 import { addMs, HOUR_MS, type Instant } from '../time';
@@ -33,21 +41,17 @@ export function queueOf<Visit extends Queued>(visits: readonly Visit[], now: Ins
 
 const WAIT_STEP_MINUTES = 5;
 
-/** The visits ahead, shared among the rooms in use, rounded up to five minutes. */
-export function roughWait(ahead: readonly { durationMin: number }[], roomsInUse: number): number {
-  const minutes = ahead.reduce((sum, visit) => sum + visit.durationMin, 0);
-  return Math.ceil(minutes / Math.max(roomsInUse, 1) / WAIT_STEP_MINUTES) * WAIT_STEP_MINUTES;
+/** `waitMinutes` adds up the visits ahead, which is less exact than it looks. */
+export function roughWait(waitMinutes: number): number {
+  return Math.ceil(waitMinutes / WAIT_STEP_MINUTES) * WAIT_STEP_MINUTES;
 }
-
-const visitSchema = appointmentSchema.extend({ waitMinutes: z.number().nullable() });
-export type Visit = z.infer<typeof visitSchema>;
 
 export const listVisits = endpoint({
   method: 'GET',
   path: '/me/visits',
-  summary: "The caller's own visits that are waiting or called, each with a rough wait",
+  summary: "The caller's own visits that are waiting or called",
   access: 'user',
-  response: listOf(visitSchema),
+  response: listOf(appointmentSchema),
   subjects: ['appointment'],
 });
 
