@@ -39,7 +39,7 @@ export const listInvoices = endpoint({
     of: z.enum(['mine', 'practice']).optional(),
     practiceId: idSchema.optional(),
     group: invoiceGroupSchema.optional(),
-    /** An invoice number, or part of the client's name. */
+    /** An invoice number, or whatever finds the client. */
     q: plainText(100).optional(),
   }),
   response: listOf(invoiceSchema),

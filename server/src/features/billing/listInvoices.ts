@@ -10,8 +10,9 @@ import { and, asc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { practiceFor } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
 import { keyset } from '../../platform/database/paging';
-import { clients } from '../auth/tables';
+import { searchFor } from '../pets/search';
 import { ownSentInvoices, selectInvoices, todayAt } from './findInvoice';
+import { invoiceNumber } from './numbering';
 import { invoices } from './tables';
 
 const unpaid = inArray(invoices.state, [...UNPAID_STATES]);
@@ -32,10 +33,11 @@ async function inGroup(
   return and(unpaid, or(...(await Promise.all(atEach))));
 }
 
-function matching(context: CallerContext, typed: string): SQL | undefined {
-  const [, year, count] = /^(\d{4})\W+(\d+)$/.exec(typed) ?? [];
+function matching(typed: string): SQL | undefined {
+  const [, year, count] = /^(2\d{3})\W+(\d{1,9})$/.exec(typed) ?? [];
   if (year && count) return eq(invoices.number, invoiceNumber(year, Number(count)));
-  return NAME_MATCH;
+  const { candidates, clientMatches } = searchFor(typed);
+  return and(candidates, clientMatches);
 }
 
 export async function pageOfInvoices(
@@ -55,7 +57,7 @@ export async function pageOfInvoices(
     practiceId ? eq(invoices.practiceId, practiceId) : undefined,
     asStaff ? undefined : ownSentInvoices(context),
     query.group && (await inGroup(context, query.group, practiceIds)),
-    query.q ? matching(context, query.q) : undefined,
+    query.q ? matching(query.q) : undefined,
     paging.after,
   );
   return paging.page(await selectInvoices(context, where, paging), (row) => [row.listedAt, row.id]);
