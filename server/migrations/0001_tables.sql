@@ -67,6 +67,62 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"practice_id" uuid NOT NULL,
+	"year" text NOT NULL,
+	"last" integer NOT NULL,
+	CONSTRAINT "invoice_counters_practice_id_year_pk" PRIMARY KEY("practice_id","year")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"pet_id" uuid,
+	"state" text NOT NULL,
+	"number" text,
+	"lines" jsonb NOT NULL,
+	"total_cents" integer NOT NULL,
+	"heading" jsonb,
+	"issued_on" date,
+	"service_on" date NOT NULL,
+	"due_at" date NOT NULL,
+	"paid_on" date,
+	"paid_with" text,
+	"payment_ref" text,
+	"counterpart" jsonb,
+	"needs_review" boolean DEFAULT false NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invoices_numbered_once_sent" CHECK ((state = 'draft') = (number is null))
+);
+--> statement-breakpoint
+CREATE TABLE "payment_accounts" (
+	"practice_id" uuid PRIMARY KEY NOT NULL,
+	"paypal" jsonb,
+	"klarna" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "payment_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"provider" text,
+	"state" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"token_hash" text,
+	"return_to" text,
+	"language" text,
+	"session_ref" text,
+	"received_cents" integer,
+	"received_currency" text,
+	"payment_ref" text,
+	"problem" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payment_attempts_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "appointment_moves" (
 	"appointment_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -314,6 +370,14 @@ ALTER TABLE "practice_links" ADD CONSTRAINT "practice_links_user_id_users_id_fk"
 ALTER TABLE "practice_links" ADD CONSTRAINT "practice_links_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_display_practice_id_practices_id_fk" FOREIGN KEY ("display_practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_accounts" ADD CONSTRAINT "payment_accounts_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointment_moves" ADD CONSTRAINT "appointment_moves_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointment_moves" ADD CONSTRAINT "appointment_moves_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -351,6 +415,15 @@ CREATE INDEX "invitations_used_by_index" ON "invitations" USING btree ("used_by"
 CREATE INDEX "practice_links_practice_id_role_index" ON "practice_links" USING btree ("practice_id","role");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_display_practice_id_index" ON "sessions" USING btree ("display_practice_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_practice_id_number_index" ON "invoices" USING btree ("practice_id","number");--> statement-breakpoint
+CREATE INDEX "invoices_practice_id_listed_at_id_index" ON "invoices" USING btree ("practice_id","listed_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_practice_id_state_listed_at_id_index" ON "invoices" USING btree ("practice_id","state","listed_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_client_id_state_index" ON "invoices" USING btree ("client_id","state");--> statement-breakpoint
+CREATE INDEX "invoices_to_review" ON "invoices" USING btree ("practice_id") WHERE needs_review;--> statement-breakpoint
+CREATE INDEX "payment_attempts_invoice_id_created_at_index" ON "payment_attempts" USING btree ("invoice_id","created_at");--> statement-breakpoint
+CREATE INDEX "payment_attempts_created_by_index" ON "payment_attempts" USING btree ("created_by");--> statement-breakpoint
+CREATE UNIQUE INDEX "payment_attempts_one_open" ON "payment_attempts" USING btree ("invoice_id") WHERE state = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "payment_attempts_one_settles" ON "payment_attempts" USING btree ("invoice_id") WHERE state = 'received' and problem is null;--> statement-breakpoint
 CREATE INDEX "appointment_moves_user_id_index" ON "appointment_moves" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_one_place_a_pet" ON "appointments" USING btree ("slot_id","pet_id") WHERE "appointments"."state" not in ('declined', 'cancelled');--> statement-breakpoint
 CREATE INDEX "appointments_practice_id_start_id_index" ON "appointments" USING btree ("practice_id","start","id");--> statement-breakpoint
