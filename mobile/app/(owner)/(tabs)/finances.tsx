@@ -1,0 +1,1 @@
+export { FinancesScreen as default } from '@/features/billing/screens/FinancesScreen';

@@ -1,0 +1,1 @@
+export { StaffBillScreen as default } from '@/features/billing/screens/StaffBillScreen';
