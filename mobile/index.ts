@@ -1,3 +1,4 @@
 import './src/services/zodConfig';
 import './src/services/startup';
+import './src/features/checkin/services/waitingService';
 import './entry';

@@ -6,6 +6,7 @@ import {
   type listAppointmentMoves,
   type listAppointments,
 } from '@vetpractice/contract/booking';
+import { queueCutoff } from '@vetpractice/contract/checkin';
 import { addMs, HOUR_MS, type Instant } from '@vetpractice/contract/time';
 import { and, eq, gt, gte, inArray, not, sql, type SQL } from 'drizzle-orm';
 
@@ -17,7 +18,6 @@ import { users } from '../auth/tables';
 import { documentsOf } from '../documents/visitDocuments';
 import { findPet } from '../pets/findPet';
 import { isPlanned } from './cancelFuture';
-import { queueSince } from './queue';
 import { findAppointment, readAppointments } from './readAppointments';
 import { appointmentMoves, appointments } from './tables';
 
@@ -28,7 +28,7 @@ function isUpcoming(now: Instant): SQL {
   const ahead = and(isPlanned, gt(appointments.start, addMs(now, -HOUR_MS)));
   const inProgress = and(
     inArray(appointments.state, PRESENT_STATES),
-    gte(appointments.checkedInAt, queueSince(now)),
+    gte(appointments.checkedInAt, queueCutoff(now)),
   );
   return sql`(${ahead} or ${inProgress})`;
 }

@@ -8,6 +8,7 @@ import {
   type Move,
   type MoveRefusal,
 } from '@vetpractice/contract/booking';
+import { queueCutoff } from '@vetpractice/contract/checkin';
 import type { Practice } from '@vetpractice/contract/practice';
 import type { Instant } from '@vetpractice/contract/time';
 import { and, eq, sql } from 'drizzle-orm';
@@ -22,7 +23,7 @@ import { toPractice } from '../practice/readPractice';
 import { practices } from '../practice/tables';
 import { mailOwner } from './appointmentMail';
 import { freePlace } from './places';
-import { isWaiting, queueSince } from './queue';
+import { isWaiting } from './queue';
 import { findAppointment } from './readAppointments';
 import { appointmentMoves, appointments } from './tables';
 
@@ -72,7 +73,7 @@ export function checkMove(move: Move, { row, practice, actor, now }: LockedAppoi
 
 /** Tells those who wait that their place may have changed, and nothing about why. */
 export async function publishQueueChange(context: Context, practiceId: string): Promise<void> {
-  const since = queueSince(context.clock.now());
+  const since = queueCutoff(context.clock.now());
   const waiting = await context.db
     .selectDistinct({ clientId: appointments.clientId })
     .from(appointments)

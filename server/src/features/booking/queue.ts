@@ -1,16 +1,10 @@
-import { QUEUE_HOURS } from '@vetpractice/contract/booking';
-import { addMs, HOUR_MS, type Instant } from '@vetpractice/contract/time';
+import type { Instant } from '@vetpractice/contract/time';
 import { sql, type AnyColumn, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { appointments } from './tables';
 
 type Visits = Record<'id' | 'state' | 'emergency' | 'start' | 'checkedInAt', AnyColumn>;
-
-/** Whoever checked in before this has left the queue. */
-export function queueSince(now: Instant): Instant {
-  return addMs(now, -QUEUE_HOURS * HOUR_MS);
-}
 
 export function isWaiting(visits: Visits, since: Instant | Placeholder): SQL {
   return sql`(${visits.state} = 'checked_in' and ${visits.checkedInAt} >= ${since})`;

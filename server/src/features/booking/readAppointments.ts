@@ -1,4 +1,5 @@
 import type { Appointment } from '@vetpractice/contract/booking';
+import { queueCutoff } from '@vetpractice/contract/checkin';
 import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { visibleTo } from '../../platform/caller';
@@ -8,7 +9,7 @@ import { ownerIdColumn } from '../auth/clients';
 import { clients } from '../auth/tables';
 import { documents } from '../documents/tables';
 import { pets } from '../pets/tables';
-import { queueColumns, queueSince } from './queue';
+import { queueColumns } from './queue';
 import { appointments } from './tables';
 
 /** For a query that joins `pets` and `clients`. */
@@ -49,7 +50,7 @@ export function readAppointments(
     .select({
       ...getTableColumns(appointments),
       ...partyColumns,
-      ...queueColumns(queueSince(clock.now())),
+      ...queueColumns(queueCutoff(clock.now())),
       pendingDocuments: pendingTitles(documents, appointments.id),
     })
     .from(appointments)

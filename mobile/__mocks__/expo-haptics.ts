@@ -1,0 +1,2 @@
+export const NotificationFeedbackType = { Success: 'success' };
+export const notificationAsync = jest.fn(async () => {});

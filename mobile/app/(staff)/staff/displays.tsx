@@ -1,0 +1,1 @@
+export { DisplaysScreen as default } from '@/features/checkin/screens/DisplaysScreen';

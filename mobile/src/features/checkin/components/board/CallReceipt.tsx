@@ -1,0 +1,43 @@
+import type { Appointment } from '@vetpractice/contract/booking';
+import { callReceipt, type Receipt } from '@vetpractice/contract/checkin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton, type Status, StatusPill } from '@/components/common';
+import { Inline } from '@/components/layout';
+import { useNow } from '@/hooks';
+import { dial } from '@/utils/dial';
+
+const LOOKS: Record<Receipt, Omit<Status, 'label'>> = {
+  sent: { tone: 'neutral', icon: 'paper-plane' },
+  seen: { tone: 'info', icon: 'eye' },
+  on_my_way: { tone: 'good', icon: 'walk' },
+  not_reached: { tone: 'bad' },
+  no_app: { tone: 'attention', icon: 'megaphone' },
+};
+
+/** Whether the owner heard. It has its own clock, so that only called rows tick. */
+export function CallReceipt({ visit }: { visit: Appointment }): ReactElement {
+  const { t } = useTranslation();
+  const receipt = callReceipt(visit, useNow(1000));
+  const phone = ['not_reached', 'no_app'].includes(receipt) && visit.ownerPhone;
+  return (
+    <Inline gap="xs" aria-live="polite">
+      <Inline gap="xs">
+        <StatusPill label={t(`checkin.receipts.${receipt}`)} {...LOOKS[receipt]} />
+        {visit.callMailedAt !== null && receipt !== 'on_my_way' && (
+          <StatusPill label={t('checkin.receipts.mailed')} tone="neutral" icon="mail" />
+        )}
+      </Inline>
+      {phone ? (
+        <PillButton
+          outlined
+          icon="call-outline"
+          label={phone}
+          accessibilityLabel={t('booking.phone', { phone })}
+          onPress={() => dial(phone)}
+        />
+      ) : null}
+    </Inline>
+  );
+}

@@ -1,0 +1,145 @@
+import type { Appointment } from '@vetpractice/contract/booking';
+import type { Lane } from '@vetpractice/contract/checkin';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps, IconButton, Text } from '@/components/common';
+import { Column, Inline, useIsWide } from '@/components/layout';
+import { corner, palette, space } from '@/constants';
+import { VisitPicture } from '@/features/booking/components/VisitPicture';
+
+import type { DeskAction } from '../../hooks/useDeskActions';
+import { CallReceipt } from './CallReceipt';
+import { VisitFacts } from './VisitFacts';
+
+/** The last three open a sheet. */
+export type RowAction = DeskAction | 'call' | 'callAgain' | 'more';
+
+interface VisitRowProps {
+  visit: Appointment;
+  lane: Lane;
+  position: number | undefined;
+  time: string;
+  onAction: (action: RowAction, visit: Appointment) => void;
+}
+
+function buttonsFor({ state }: Appointment, lane: Lane): [RowAction, ButtonProps['variant']][] {
+  if (state === 'checked_in') return [['call', 'primary']];
+  if (state === 'called')
+    return [
+      ['callAgain', 'outline'],
+      ['complete', 'primary'],
+    ];
+  if (state !== 'confirmed') return [];
+  return lane === 'late'
+    ? [
+        ['noShow', 'outline'],
+        ['checkIn', 'secondary'],
+      ]
+    : [['checkIn', 'secondary']];
+}
+
+export const VisitRow = memo(function VisitRow({
+  visit,
+  lane,
+  position,
+  time,
+  onAction,
+}: VisitRowProps): ReactElement {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const named = (action: RowAction): string =>
+    `${t(`checkin.actions.${action}`)}: ${visit.petName}`;
+  const more = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={named('more')}
+      onPress={() => onAction('more', visit)}
+    />
+  );
+  const buttons = buttonsFor(visit, lane);
+  return (
+    <View
+      role="group"
+      aria-label={visit.petName}
+      style={[styles.row, wide && styles.across, lane === 'called' && styles.called]}
+    >
+      <Inline wrap={false} gap="lg" fill={wide}>
+        <View>
+          <VisitPicture visit={visit} size={48} />
+          {position !== undefined && (
+            <View
+              accessible
+              role="img"
+              aria-label={t('checkin.waiting.position', { position })}
+              style={styles.position}
+            >
+              <Text variant="tag" maxFontSizeMultiplier={1.3}>
+                {position}
+              </Text>
+            </View>
+          )}
+        </View>
+        <Column gap="none" fill>
+          <Text variant="cardTitle">
+            <Text variant="cardTitle" color="deepBlue">
+              {time}
+            </Text>
+            {`  ${visit.petName}`}
+          </Text>
+          <Text variant="secondary">{`${visit.ownerName} · ${visit.reason}`}</Text>
+        </Column>
+        {!wide && more}
+      </Inline>
+      <Column gap="xs" fill={wide}>
+        <VisitFacts visit={visit} lane={lane} />
+        {lane === 'called' && <CallReceipt visit={visit} />}
+      </Column>
+      {(wide || buttons.length > 0) && (
+        <Inline justify="flex-end" style={wide && styles.buttons}>
+          {buttons.map(([action, variant]) => (
+            <Button
+              key={action}
+              compact
+              variant={variant}
+              label={t(`checkin.actions.${action}`)}
+              accessibilityLabel={named(action)}
+              onPress={() => onAction(action, visit)}
+              style={wide ? styles.button : styles.fullButton}
+            />
+          ))}
+          {wide && more}
+        </Inline>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    borderColor: palette.lineFirm,
+    borderRadius: corner.listCard,
+    borderWidth: 1,
+    gap: space.md,
+    padding: space.lg,
+  },
+  across: { alignItems: 'center', flexDirection: 'row', gap: space.block },
+  called: { borderColor: palette.periwinkle },
+  position: {
+    alignItems: 'center',
+    backgroundColor: palette.periwinkle,
+    borderColor: palette.white,
+    borderRadius: corner.round,
+    borderWidth: 2,
+    bottom: -space.xxs,
+    justifyContent: 'center',
+    minHeight: 26,
+    minWidth: 26,
+    position: 'absolute',
+    right: -space.xs,
+  },
+  buttons: { width: 316 },
+  button: { minWidth: 112 },
+  fullButton: { flexBasis: 120, flexGrow: 1 },
+});
