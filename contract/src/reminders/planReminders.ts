@@ -42,7 +42,7 @@ function vaccinationReminders(
   }
   return [...dosesAt].map(([at, doses]) => ({
     kind: 'vaccination',
-    id: `vaccination/${pet.id}/${at}`,
+    id: `vaccination/${doses[0]?.id}`,
     at,
     petId: pet.id,
     petName: pet.name,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emptyBody, endpoint, idParams, listOf } from '../api';
+import { emptyBody, endpoint, idParams } from '../api';
 import { petSchema } from '../pets';
 import { practiceSchema } from '../practice';
 import { vaccinationSchema } from './vaccination';
@@ -51,15 +51,6 @@ export const getCertificate = endpoint({
   params: idParams,
   response: certificateSchema,
   subjects: ['vaccination', 'pet', 'practice'],
-});
-
-export const listOwnCertificates = endpoint({
-  method: 'GET',
-  path: '/certificates',
-  summary: "Read the certificates of all the user's own pets",
-  access: 'user',
-  response: listOf(certificateSchema),
-  subjects: ['vaccination', 'pet', 'practice', 'account'],
 });
 
 export const replaceVerifyUrl = endpoint({

@@ -102,3 +102,10 @@ export function dayProblem(
   if (pet.birthDate && day < pet.birthDate) return 'day_before_birth';
   return pet.deceasedOn && day > pet.deceasedOn ? 'day_after_death' : null;
 }
+
+/** The standing doses that were given together with this one, itself included. */
+export function injectionOf({ entries, history }: Certificate, doseId: string): Vaccination[] {
+  const doses = [...entries, ...history];
+  const injectionId = doses.find(({ id }) => id === doseId)?.injectionId;
+  return doses.filter((dose) => dose.injectionId === injectionId);
+}

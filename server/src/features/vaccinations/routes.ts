@@ -3,7 +3,6 @@ import {
   addVaccination,
   getCertificate,
   getRecentEntries,
-  listOwnCertificates,
   replaceVaccination,
   replaceVerifyUrl,
   voidVaccination,
@@ -12,7 +11,7 @@ import {
 import { onlyRow } from '../../platform/database/results';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { ownCertificates, readCertificate } from './readCertificates';
+import { readCertificate } from './readCertificates';
 import { recentEntries } from './recentEntries';
 import { recordInjection } from './recordInjection';
 import { replaceLink } from './replaceLink';
@@ -36,7 +35,6 @@ export const vaccinationsFeature: Feature = {
     })),
     route(getRecentEntries, (context, { params }) => recentEntries(context, params.id)),
     route(getCertificate, (context, { params }) => readCertificate(context, params.id)),
-    route(listOwnCertificates, async (context) => ({ items: await ownCertificates(context) })),
     route(replaceVerifyUrl, (context, { params }) => replaceLink(context, params.id)),
   ],
   pages: serveVerifyPage,

@@ -1,0 +1,1 @@
+export { VaccinateScreen as default } from '@/features/vaccinations/screens/VaccinateScreen';

@@ -1,0 +1,1 @@
+export const DELIVERS_WHEN_CLOSED = false;
