@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { lazy, type ComponentType } from 'react';
 
 import { PageStack } from '@/components/layout/PageStack';
 import { OwnerHosts } from '@/features/auth/components/OwnerHosts';
@@ -6,7 +6,11 @@ import { CallHost } from '@/features/checkin/components/CallHost';
 import { CheckinRoot } from '@/features/checkin/components/CheckinRoot';
 import { AppRoot } from '@/providers/AppRoot';
 
-const OWNER_HOSTS: ComponentType[] = [CallHost];
+const ReminderHost = lazy(async () => ({
+  default: (await import('@/features/reminders/components/ReminderHost')).ReminderHost,
+}));
+
+const OWNER_HOSTS: ComponentType[] = [ReminderHost, CallHost];
 
 export default function RootLayout(): React.JSX.Element {
   return (

@@ -1,5 +1,6 @@
 import type { Language } from '../api';
 import { html, trustedHtml, type Html } from '../html';
+import type { CalendarDate } from '../time';
 import { CERTIFICATE_WORDING, shownTravelDate, standingOf, vaccineName } from '../vaccinations';
 import type { Certificate, CertificateEntry, Standing, Vaccination } from '../vaccinations';
 import { identityFacts, type Reader } from './identity';
@@ -95,8 +96,14 @@ function doseTable(certificate: Certificate, part: 'current' | 'history', reader
   </table>`;
 }
 
-/** With `qr` it is the paper certificate; without, the public page that the code leads to. */
-export function certificatePage(certificate: Certificate, reader: Reader, qr?: Html): Html {
+export interface Paper {
+  qr: Html;
+  /** The day on which the device last read the records, which offline may be long ago. */
+  recordsOf: CalendarDate;
+}
+
+/** With `paper` it is the PDF; without, the public page that its code leads to. */
+export function certificatePage(certificate: Certificate, reader: Reader, paper?: Paper): Html {
   const words = CERTIFICATE_WORDING[reader.language];
   const { pet, practice, asOf, verifyUrl } = certificate;
   const standing = standingOf(certificate);
@@ -116,7 +123,7 @@ export function certificatePage(certificate: Certificate, reader: Reader, qr?: H
       <strong>${words.standing[standing]}</strong>
       <span>${words.asOf.replace('{{date}}', reader.date(asOf))}</span>
     </div>
-    ${!qr && html`<p class="note">${words.verify.live}</p>`}
+    ${!paper && html`<p class="note">${words.verify.live}</p>`}
     <div class="boxes">
       <section class="animal">
         <h2>${words.animal}</h2>
@@ -131,10 +138,10 @@ export function certificatePage(certificate: Certificate, reader: Reader, qr?: H
         </dl>
       </section>
       ${
-        qr &&
+        paper &&
         html`<section class="verify">
           <h2>${words.verify.title}</h2>
-          <div role="img" aria-label="${words.verify.code}">${qr}</div>
+          <div role="img" aria-label="${words.verify.code}">${paper.qr}</div>
           <p>${words.verify.how}</p>
         </section>`
       }
@@ -142,7 +149,8 @@ export function certificatePage(certificate: Certificate, reader: Reader, qr?: H
     ${doseTable(certificate, 'current', reader)}
     <footer>
       <p>${words.notPassport}</p>
-      ${qr && html`<p>${words.verify.title}: <a href="${verifyUrl}">${verifyUrl}</a></p>`}
+      ${paper && html`<p>${words.recordsOf.replace('{{date}}', reader.date(paper.recordsOf))}</p>`}
+      ${paper && html`<p>${words.verify.title}: <a href="${verifyUrl}">${verifyUrl}</a></p>`}
     </footer>
     ${doseTable(certificate, 'history', reader)}`;
   return page(reader.language, `${words.title} ${pet.name}`, body);

@@ -1,16 +1,12 @@
-import { z } from 'zod';
-
 import type { Appointment } from '../booking';
 import type { PlanItem } from '../plans';
-import { timeOfDaySchema, type CalendarDate, type Instant, type TimeOfDay } from '../time';
+import type { CalendarDate, Instant, TimeOfDay } from '../time';
 import type { Certificate, Vaccination } from '../vaccinations';
 
 export const REMINDER_KINDS = ['vaccination', 'plan', 'appointment'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
-const choice = z.object({ on: z.boolean(), time: timeOfDaySchema });
-export const reminderSettingsSchema = z.record(z.enum(REMINDER_KINDS), choice);
-export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
+export type ReminderSettings = Record<ReminderKind, { on: boolean; time: TimeOfDay }>;
 
 const AT_NINE = { on: true, time: '09:00' };
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {

@@ -4,6 +4,7 @@ const en = {
   title: 'Vaccination certificate',
   issuedBy: 'Issued by',
   asOf: 'Status on {{date}}',
+  recordsOf: "From the practice's records as they stood on {{date}}.",
   animal: 'Animal',
   identity: {
     name: 'Name',
@@ -64,6 +65,7 @@ const de: typeof en = {
   title: 'Impfbescheinigung',
   issuedBy: 'Ausgestellt von',
   asOf: 'Stand: {{date}}',
+  recordsOf: 'Nach den Unterlagen der Praxis vom {{date}}.',
   animal: 'Tier',
   identity: {
     name: 'Name',

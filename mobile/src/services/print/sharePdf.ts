@@ -1,20 +1,12 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { onSignOut } from '../session';
 import { fileNameOf, type Printout } from './printout';
+import { removeSharedPdfs } from './sharedPdfs';
 
 // In points. iOS takes its margins from here, Android from the page's `@page` rule.
 const A4 = { width: 595, height: 842, margins: { top: 45, right: 45, bottom: 45, left: 45 } };
-
-function removeSharedPdfs(): Directory {
-  const folder = new Directory(Paths.cache, 'shared-pdfs');
-  if (folder.exists) folder.delete();
-  return folder;
-}
-
-onSignOut(removeSharedPdfs);
 
 /** Makes a PDF on the device and opens the share sheet. The web twin opens the print dialog. */
 export async function sharePdf(printout: Printout): Promise<void> {

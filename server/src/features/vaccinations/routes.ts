@@ -3,14 +3,17 @@ import {
   addVaccination,
   getCertificate,
   getRecentEntries,
+  markDeceased,
   replaceVaccination,
   replaceVerifyUrl,
+  unmarkDeceased,
   voidVaccination,
 } from '@vetpractice/contract/vaccinations';
 
 import { onlyRow } from '../../platform/database/results';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { recordDeath, takeBackDeath } from './deceased';
 import { readCertificate } from './readCertificates';
 import { recentEntries } from './recentEntries';
 import { recordInjection } from './recordInjection';
@@ -36,6 +39,8 @@ export const vaccinationsFeature: Feature = {
     route(getRecentEntries, (context, { params }) => recentEntries(context, params.id)),
     route(getCertificate, (context, { params }) => readCertificate(context, params.id)),
     route(replaceVerifyUrl, (context, { params }) => replaceLink(context, params.id)),
+    route(markDeceased, (context, { params, body }) => recordDeath(context, params.id, body.deceasedOn)),
+    route(unmarkDeceased, (context, { params }) => takeBackDeath(context, params.id)),
   ],
   pages: serveVerifyPage,
 };
