@@ -4,6 +4,7 @@ export * from './useFormat';
 export * from './useLive';
 export * from './useNow';
 export * from './useOnline';
+export * from './usePracticeToday';
 export * from './useRead';
 export * from './useStableCallback';
 export * from './useStored';

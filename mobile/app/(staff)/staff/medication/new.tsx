@@ -1,0 +1,1 @@
+export { NewMedicationScreen as default } from '@/features/records/screens/MedicationScreens';

@@ -1,0 +1,1 @@
+export { EditPlanItemScreen as default } from '@/features/plans/screens/PlanItemScreens';

@@ -1,0 +1,1 @@
+export { NewPlanItemScreen as default } from '@/features/plans/screens/PlanItemScreens';

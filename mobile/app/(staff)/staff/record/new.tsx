@@ -1,0 +1,1 @@
+export { NewRecordScreen as default } from '@/features/records/screens/NewRecordScreen';

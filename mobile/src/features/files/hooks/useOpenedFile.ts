@@ -1,0 +1,49 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useMode } from '@/hooks';
+import { ApiError } from '@/services/api';
+
+import { fileLink } from '../services/fileLink';
+import { copyName, dropCopies, findCopy, keepCopy, type PetFile } from '../services/keptFiles';
+
+/** A stored file never changes, so only a failed read is tried again. */
+export const UNTIL_LOADED = {
+  staleTime: ({ state }: { state: { data: unknown } }) => (state.data ? ('static' as const) : 0),
+};
+
+/** A video plays while it arrives. So does anything else where the device has no room for it. */
+async function addressOf(file: PetFile): Promise<string> {
+  const name = copyName(file);
+  const copy = file.mime === 'video/mp4' ? findCopy(name) : keepCopy(name, file.fileUrl);
+  const local = await copy.catch((error: unknown) => {
+    if (error instanceof ApiError) throw error;
+    return null;
+  });
+  return local ?? fileLink(file.fileUrl);
+}
+
+export type Keeping = 'saving' | 'saved' | 'unsaved';
+
+interface OpenedFile {
+  address: UseQueryResult<string>;
+  /** Null for staff, whose copy goes when the viewer closes: they open too many to keep. */
+  keeping: Keeping | null;
+}
+
+export function useOpenedFile(file: PetFile): OpenedFile {
+  const name = copyName(file);
+  const keeps = useMode() === 'owner';
+  const options = { ...UNTIL_LOADED, gcTime: 0 };
+  const address = useQuery({ ...options, queryKey: ['file', name], queryFn: () => addressOf(file) });
+  const copy = useQuery({
+    ...options,
+    queryKey: ['copy', name],
+    queryFn: () => keepCopy(name, file.fileUrl),
+    enabled: keeps && address.isSuccess,
+  });
+  useEffect(() => (keeps ? undefined : () => dropCopies((each) => each === name)), [keeps, name]);
+
+  const keeping = copy.data ? 'saved' : copy.isPending ? 'saving' : 'unsaved';
+  return { address, keeping: keeps ? keeping : null };
+}

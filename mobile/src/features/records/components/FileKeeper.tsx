@@ -1,0 +1,36 @@
+import { getHome } from '@vetpractice/contract/home';
+import { useEffect, type ReactNode } from 'react';
+
+import { copyName, dropCopies, photoCopyName } from '@/features/files/services/keptFiles';
+import { useRead } from '@/hooks';
+
+import { usePetFile } from '../hooks/usePetFile';
+
+function PetFileKeeper({ petId }: { petId: string }): null {
+  const { items, isSuccess, isFetching, hasNextPage } = usePetFile(petId).records;
+  const complete = isSuccess && !isFetching && !hasNextPage;
+
+  // A withdrawn record's file leaves the device too.
+  useEffect(() => {
+    if (!complete) return;
+    const listed = new Set(
+      items.map(({ fileUrl, mime }) => fileUrl && mime && copyName({ petId, fileUrl, mime })),
+    );
+    dropCopies((name) => name.startsWith(petId) && !listed.has(name.replace(/\.part$/, '')));
+  }, [complete, items, petId]);
+  return null;
+}
+
+/** Keeps the file of each of the owner's pets on the device, whether it was opened or not. */
+export function FileKeeper(): ReactNode {
+  const { data, isSuccess, isFetching } = useRead(getHome);
+  const pets = data?.pets;
+
+  useEffect(() => {
+    if (!pets || !isSuccess || isFetching) return;
+    const wanted = pets.flatMap(({ id, photoUrl }) => (photoUrl ? [id, photoCopyName(photoUrl)] : id));
+    dropCopies((name) => !wanted.some((start) => name.startsWith(start)));
+  }, [pets, isSuccess, isFetching]);
+
+  return pets?.map(({ id }) => <PetFileKeeper key={id} petId={id} />);
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/common';
+import { PetPicture } from '@/features/pets/components/PetPicture';
+import { usePet } from '@/features/pets/hooks/usePet';
+
+/** Names the patient at the top of a form, so that nothing is filed under the wrong one. */
+export function PatientLine({ petId }: { petId: string }): ReactElement | null {
+  const pet = usePet(petId).data;
+  if (!pet) return null;
+  return <Row leading={<PetPicture pet={pet} />} title={pet.name} subtitle={pet.ownerName} />;
+}

@@ -1,0 +1,9 @@
+// Crashlytics has no web version. The browser's console shows the error.
+
+export function reportCrash(): void {}
+
+export async function startCrashReports(): Promise<void> {}
+
+export function restartApp(): void {
+  window.location.assign('/');
+}
