@@ -153,6 +153,7 @@ const config: ExpoConfig = {
     ...devicePlugins,
     ...crashReports,
   ],
+  extra: { crashReports: { android: Boolean(firebaseAndroid), ios: Boolean(firebaseIos) } },
   experiments: { typedRoutes: true },
 };
 

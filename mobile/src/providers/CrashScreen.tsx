@@ -17,8 +17,8 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
       <ScrollView contentContainerStyle={styles.page}>
         <MessageView
           icon="bandage-outline"
-          title={t('app.crash.title')}
-          message={t('app.crash.text')}
+          title={t('records.crash.title')}
+          message={t('records.crash.text')}
           action={{ label: t('app.notFound.action'), onPress: restartApp }}
         />
         <Button compact variant="quiet" label={t('common.retry')} onPress={() => void retry()} />

@@ -1,4 +1,8 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { startCrashReports } from './crashes/reporter';
+
 // The root layout hides it once the stored sign-in has been read.
 void preventAutoHideAsync();
+
+void startCrashReports();

@@ -84,6 +84,10 @@ export const records: typeof english = {
     lockedHelp: 'Öffnen Sie sie mit Fingerabdruck, Gesicht oder Code.',
     unlock: 'Entsperren',
   },
+  crash: {
+    title: 'Etwas ist schiefgegangen',
+    text: 'Auf dieser Seite ist ein Fehler aufgetreten. Alles Gespeicherte bleibt erhalten.',
+  },
   errors: {
     file_too_large: 'Diese Datei ist größer als 200 MB',
     file_type_unsupported: 'Nur JPEG-, PNG-, PDF- und MP4-Dateien sind möglich',

@@ -82,6 +82,10 @@ export const records = {
     lockedHelp: 'Open it with your fingerprint, face or passcode.',
     unlock: 'Unlock',
   },
+  crash: {
+    title: 'Something went wrong',
+    text: 'This page ran into a fault. Everything you had saved is safe.',
+  },
   errors: {
     file_too_large: 'This file is larger than 200 MB',
     file_type_unsupported: 'Only JPEG, PNG, PDF and MP4 files are accepted',

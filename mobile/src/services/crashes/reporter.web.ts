@@ -2,8 +2,6 @@
 
 export function reportCrash(): void {}
 
-export async function startCrashReports(): Promise<void> {}
-
 export function restartApp(): void {
   window.location.assign('/');
 }
