@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PersonAvatar, Row, RowGroup } from '@/components/common';
 import { FormPage } from '@/components/layout';
 import { confirm } from '@/components/modal';
+import { FileLockSetting } from '@/features/records/components/FileLockSetting';
 import { useUser } from '@/hooks';
 import { signOut } from '@/services/signOut';
 
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
         />
         <LanguageRow />
       </RowGroup>
+      <FileLockSetting />
       <RowGroup title={t('settings.account')}>
         <Row
           icon="log-out-outline"

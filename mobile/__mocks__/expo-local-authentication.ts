@@ -1,0 +1,4 @@
+export const SecurityLevel = { NONE: 0, SECRET: 1, BIOMETRIC_STRONG: 3 };
+
+export const getEnrolledLevelAsync = jest.fn(async () => SecurityLevel.BIOMETRIC_STRONG);
+export const authenticateAsync = jest.fn(async () => ({ success: true }));

@@ -1,0 +1,6 @@
+export { View as VideoView } from 'react-native';
+
+export const useVideoPlayer = (uri: string) => ({
+  uri,
+  addListener: () => ({ remove: () => undefined }),
+});
