@@ -16,10 +16,14 @@ const ReminderHost = lazy(async () => ({
 export { CrashScreen as ErrorBoundary } from '@/providers/CrashScreen';
 
 const OWNER_HOSTS: ComponentType[] = [
-  lazy(async () => ({ default: (await import('@/features/records/components/FileKeeper')).FileKeeper })),
-ReminderHost, CallHost];
+  lazy(async () => ({
+    default: (await import('@/features/records/components/FileKeeper')).FileKeeper,
+  })),
+  ReminderHost,
+  CallHost,
+];
 
-export default function RootLayout(): React.JSX.Element {
+export default function AppFrame(): React.JSX.Element {
   return (
     <AppRoot>
       <PageStack />

@@ -8,6 +8,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
 import { appRoot, expo } from './expo.mjs';
+import { copyPdfReader } from './pdf-reader.mjs';
 
 const dist = path.join(appRoot, 'dist');
 const quick = process.argv.includes('--quick');
@@ -53,6 +54,7 @@ expo('export', '--platform', 'web', '--output-dir', dist);
 execFileSync(process.execPath, [path.join(appRoot, 'scripts/web-fonts.mjs'), dist], {
   stdio: 'inherit',
 });
+copyPdfReader(dist);
 writeServiceWorker();
 const texts = filesIn(dist).filter((file) => /\.(html|m?js|css|json|svg|ttf|ico)$/.test(file));
 await Promise.all(texts.map((file) => compress(path.join(dist, file))));

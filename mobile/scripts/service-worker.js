@@ -11,7 +11,10 @@ self.addEventListener('install', (event) => {
 
 // The build before this one stays, since an open page may still ask for its routes.
 async function dropOldBuilds() {
-  const others = (await caches.keys()).filter((name) => name !== BUILD.version);
+  // The caches under user/ hold opened files, and are wiped at sign-out.
+  const others = (await caches.keys()).filter(
+    (name) => name !== BUILD.version && !name.startsWith('user/'),
+  );
   await Promise.all(others.slice(0, -1).map((name) => caches.delete(name)));
 }
 

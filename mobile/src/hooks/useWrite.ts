@@ -3,7 +3,7 @@ import type { Endpoint, EndpointReply } from '@vetpractice/contract/api';
 import { useCallback, useRef, useState } from 'react';
 
 import { showToast } from '@/components/modal/showToast';
-import { ApiError, callEndpoint, errorCodeText, errorText, hasCode } from '@/services/api';
+import { RequestFailure, callEndpoint, errorCodeText, errorText, hasCode } from '@/services/api';
 import type { CallOptions, RequestArguments } from '@/services/api';
 import { refreshSubjects } from '@/services/queries';
 
@@ -22,13 +22,14 @@ export interface WriteOptions {
 }
 
 /** `error` is null when nothing was sent: offline, or a second tap. */
-export type WriteResult<Reply> = { ok: true; reply: Reply } | { ok: false; error: ApiError | null };
+export type WriteResult<Reply> =
+  { ok: true; reply: Reply } | { ok: false; error: RequestFailure | null };
 
 export interface Write<E extends Endpoint> {
   run: (...args: RequestArguments<E, CallOptions>) => Promise<WriteResult<EndpointReply<E>>>;
   busy: boolean;
   /** Of the last run. */
-  error: ApiError | null;
+  error: RequestFailure | null;
   reset: () => void;
 }
 
@@ -39,7 +40,7 @@ export function useWrite<E extends Endpoint>(
 ): Write<E> {
   const sending = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<ApiError | null>(null);
+  const [error, setError] = useState<RequestFailure | null>(null);
 
   const run = useCallback<Write<E>['run']>(
     async (...[request, options]) => {
@@ -52,7 +53,7 @@ export function useWrite<E extends Endpoint>(
         if (refresh) refreshSubjects(endpoint.subjects ?? []);
         return { ok: true, reply };
       } catch (failure) {
-        if (!(failure instanceof ApiError)) throw failure;
+        if (!(failure instanceof RequestFailure)) throw failure;
         // A conflict means that the screen was behind the server.
         if (failure.status === 409) refreshSubjects(endpoint.subjects ?? []);
         if (!quiet || hasCode(failure, 'offline')) showToast(errorText(failure), 'bad');

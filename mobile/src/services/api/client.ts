@@ -7,7 +7,7 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { followServerClock } from '@/utils/clock';
 
 import { endSession, useSession } from '../session';
-import { ApiError, offlineError } from './ApiError';
+import { RequestFailure, offlineError } from './RequestFailure';
 import { serverOrigin } from './origin';
 
 const TIMEOUT_MS = 20_000;
@@ -40,7 +40,7 @@ export interface RequestParts {
   body?: unknown;
 }
 
-/** Sends one request to our server. Fails with an `ApiError`; a 401 also ends the session. */
+/** Sends one request to our server. Fails with a `RequestFailure`; a 401 also ends the session. */
 export async function sendRequest({
   token = useSession.getState().token ?? undefined,
   ...config
@@ -64,7 +64,10 @@ export async function sendRequest({
   if (response.status < 400) return response;
 
   if (response.status === 401 && token === useSession.getState().token) await endSession();
-  throw new ApiError(response.status, refusal ?? { code: 'refused', message: 'Request refused' });
+  throw new RequestFailure(
+    response.status,
+    refusal ?? { code: 'refused', message: 'Request refused' },
+  );
 }
 
 /** As `callApi`, for the shared hooks that pass on a request whose type is already checked. */
@@ -89,7 +92,10 @@ export async function callEndpoint<E extends Endpoint>(
 
   const reply = endpoint.response?.safeParse(data);
   if (reply?.error) {
-    throw new ApiError(0, { code: 'unreadable_reply', message: `Bad reply to ${endpoint.path}` });
+    throw new RequestFailure(0, {
+      code: 'unreadable_reply',
+      message: `Bad reply to ${endpoint.path}`,
+    });
   }
   return reply?.data as EndpointReply<E>;
 }

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { i18n } from '@/locales';
 
-import { ApiError } from './ApiError';
+import { RequestFailure } from './RequestFailure';
 
 const GENERAL_CODES: Record<number, string> = {
   400: 'invalid_input',
@@ -26,7 +26,7 @@ export function errorCodeText(code: string, values?: object): string {
 
 /** What to tell the user about any failure. An error's `details` fill the text's placeholders. */
 export function errorText(error: unknown): string {
-  if (!(error instanceof ApiError)) return i18n.t('errors.unexpected');
+  if (!(error instanceof RequestFailure)) return i18n.t('errors.unexpected');
   return (
     wording(error.fields[0]?.code) ??
     wording(error.code, error.details) ??
@@ -36,7 +36,7 @@ export function errorText(error: unknown): string {
 
 /** The server's complaints about single fields, by dotted path. */
 export function fieldErrorTexts(error: unknown): Record<string, string> {
-  const fields = error instanceof ApiError ? error.fields : [];
+  const fields = error instanceof RequestFailure ? error.fields : [];
   return Object.fromEntries(
     fields.map(({ path, code }) => [path, wording(code) ?? i18n.t('app.issues.invalid')]),
   );

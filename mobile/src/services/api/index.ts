@@ -1,4 +1,4 @@
-export * from './ApiError';
+export * from './RequestFailure';
 export * from './client';
 export * from './connectivity';
 export * from './errorText';

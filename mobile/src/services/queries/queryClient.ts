@@ -2,7 +2,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { Subject } from '@vetpractice/contract/api';
 import type { User } from '@vetpractice/contract/auth';
 
-import { ApiError } from '../api';
+import { RequestFailure } from '../api';
 import { staffLinks, useSession } from '../session';
 import { dropAllReads, dropRead, saveRead } from './storedReads';
 
@@ -21,7 +21,7 @@ declare module '@tanstack/react-query' {
 const queryCache = new QueryCache({
   onError: (error, query) => {
     // What the server no longer shows this user must not live on in the cache.
-    if (error instanceof ApiError && [403, 404].includes(error.status)) {
+    if (error instanceof RequestFailure && [403, 404].includes(error.status)) {
       query.setState({ data: undefined });
       void dropRead(query.queryHash);
     }
@@ -36,7 +36,8 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       staleTime: 30_000,
-      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+      retry: (failures, error) =>
+        failures < 1 && error instanceof RequestFailure && error.status >= 500,
     },
   },
 });

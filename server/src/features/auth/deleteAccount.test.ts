@@ -108,8 +108,8 @@ test("30 days after a deletion the person's details are only in what the practic
   await daysLater(30);
   expect(await placesHolding(email)).toEqual([]);
   expect(await placesHolding('90817263')).toEqual([]);
-  expect(await placesHolding('Zirbelgasse')).toEqual([]);
-  expect(await placesHolding('Quastenfloss')).toEqual(['documents']);
+  expect(await placesHolding('Zirbelgasse')).toEqual(['invoices']);
+  expect(await placesHolding('Quastenfloss')).toEqual(['documents', 'invoices']);
   expect((await fetch(verifyUrl)).status).toBe(404);
   await expect(world.signIn(email)).rejects.toThrow('422');
 

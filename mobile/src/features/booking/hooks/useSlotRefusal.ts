@@ -2,14 +2,14 @@ import { SLOT_REFUSALS } from '@vetpractice/contract/booking';
 import { useState } from 'react';
 
 import { showToast } from '@/components/modal';
-import { errorText, hasCode, type ApiError } from '@/services/api';
+import { errorText, hasCode, type RequestFailure } from '@/services/api';
 import { refreshSubjects } from '@/services/queries';
 
 interface SlotRefusalState {
   /** Why the time chosen last could not be had. */
   notice: string | undefined;
   /** For a quiet write's failure. True if another time must be chosen. */
-  handle: (error: ApiError | null) => boolean;
+  handle: (error: RequestFailure | null) => boolean;
   clear: () => void;
 }
 

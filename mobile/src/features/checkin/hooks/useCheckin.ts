@@ -9,7 +9,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useOnline, useWrite, type WriteResult } from '@/hooks';
-import { type ApiError, errorCodeText, errorText, hasCode } from '@/services/api';
+import { type RequestFailure, errorCodeText, errorText, hasCode } from '@/services/api';
 import { setRead } from '@/services/queries';
 
 export interface Checkin {
@@ -49,7 +49,7 @@ export function useCheckin(): Checkin {
   useFocusEffect(restart);
   useEffect(() => (online ? seen.current.clear() : undefined), [online]);
 
-  function explain(error: ApiError | null): Checkin['failure'] {
+  function explain(error: RequestFailure | null): Checkin['failure'] {
     if (!error || hasCode(error, 'offline')) return undefined;
     return { text: errorText(error), wrongCode: error.status === 409 };
   }

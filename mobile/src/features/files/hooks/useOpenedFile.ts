@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useMode } from '@/hooks';
-import { ApiError } from '@/services/api';
+import { RequestFailure } from '@/services/api';
 
 import { fileLink } from '../services/fileLink';
 import { copyName, dropCopies, findCopy, keepCopy, type PetFile } from '../services/keptFiles';
@@ -17,7 +17,7 @@ async function addressOf(file: PetFile): Promise<string> {
   const name = copyName(file);
   const copy = file.mime === 'video/mp4' ? findCopy(name) : keepCopy(name, file.fileUrl);
   const local = await copy.catch((error: unknown) => {
-    if (error instanceof ApiError) throw error;
+    if (error instanceof RequestFailure) throw error;
     return null;
   });
   return local ?? fileLink(file.fileUrl);
@@ -35,7 +35,11 @@ export function useOpenedFile(file: PetFile): OpenedFile {
   const name = copyName(file);
   const keeps = useMode() === 'owner';
   const options = { ...UNTIL_LOADED, gcTime: 0 };
-  const address = useQuery({ ...options, queryKey: ['file', name], queryFn: () => addressOf(file) });
+  const address = useQuery({
+    ...options,
+    queryKey: ['file', name],
+    queryFn: () => addressOf(file),
+  });
   const copy = useQuery({
     ...options,
     queryKey: ['copy', name],

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBinding } from '@/components/form';
-import { ApiError, errorCodeText, errorText } from '@/services/api';
+import { RequestFailure, errorCodeText, errorText } from '@/services/api';
 
 import { sendUpload } from '../services/sendUpload';
 import type { FilePicker, FileSource, PickedFile } from '../services/types';
@@ -53,7 +53,7 @@ export function useUploadField(picker: FilePicker): UploadField {
       if (!signal.aborted) onChange(url);
       show({});
     } catch (failure) {
-      const final = failure instanceof ApiError && FINAL_STATUSES.includes(failure.status);
+      const final = failure instanceof RequestFailure && FINAL_STATUSES.includes(failure.status);
       show({ failure: errorText(failure), mayRetry: !final });
     } finally {
       settled = true;

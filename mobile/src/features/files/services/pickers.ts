@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { ApiError } from '@/services/api';
+import { RequestFailure } from '@/services/api';
 
 import type { FilePicker, FileSource, PickedFile } from './types';
 
@@ -15,7 +15,10 @@ async function pickMedia(
 ): Promise<ImagePicker.ImagePickerAsset | undefined> {
   if (source !== 'camera') return (await ImagePicker.launchImageLibraryAsync(options)).assets?.[0];
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    throw new ApiError(0, { code: 'photo_camera_denied', message: 'The camera is not allowed' });
+    throw new RequestFailure(0, {
+      code: 'photo_camera_denied',
+      message: 'The camera is not allowed',
+    });
   }
   return (await ImagePicker.launchCameraAsync({ ...options, mediaTypes: 'images' })).assets?.[0];
 }

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { createUploadTask, FileSystemUploadType } from 'expo-file-system/legacy';
 
-import { ApiError, offlineError, serverOrigin } from '@/services/api';
+import { RequestFailure, offlineError, serverOrigin } from '@/services/api';
 import { endSession, useSession } from '@/services/session';
 
 import type { PickedFile, UploadOptions } from './types';
@@ -59,7 +59,7 @@ export async function sendUpload(
     const reply: unknown = JSON.parse(response.body);
     if (response.status < 400) return uploadedFileSchema.parse(reply);
     if (response.status === 401 && token === useSession.getState().token) await endSession();
-    throw new ApiError(response.status, errorSchema.parse(reply));
+    throw new RequestFailure(response.status, errorSchema.parse(reply));
   } finally {
     if (body.exists) body.delete();
   }

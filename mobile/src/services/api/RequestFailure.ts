@@ -1,7 +1,7 @@
 import type { ErrorBody, FieldError } from '@vetpractice/contract/api';
 
 /** The server's refusal or, with status 0, a request that got no usable answer. */
-export class ApiError extends Error {
+export class RequestFailure extends Error {
   readonly status: number;
   readonly code: string;
   readonly fields: FieldError[];
@@ -9,7 +9,7 @@ export class ApiError extends Error {
 
   constructor(status: number, body: ErrorBody) {
     super(body.message);
-    this.name = 'ApiError';
+    this.name = 'RequestFailure';
     this.status = status;
     this.code = body.code;
     this.fields = body.fields ?? [];
@@ -17,10 +17,10 @@ export class ApiError extends Error {
   }
 }
 
-export function offlineError(): ApiError {
-  return new ApiError(0, { code: 'offline', message: 'The server cannot be reached' });
+export function offlineError(): RequestFailure {
+  return new RequestFailure(0, { code: 'offline', message: 'The server cannot be reached' });
 }
 
 export function hasCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof ApiError && codes.includes(error.code);
+  return error instanceof RequestFailure && codes.includes(error.code);
 }
