@@ -72,7 +72,9 @@ async function iconFace(source) {
 
 const { fonts, android } = await readJson('scripts/fonts.json');
 const faces = [...(await textFaces(android.fonts[0])), await iconFace(fonts[0])];
-const focusRing = ':focus-visible{outline:2px solid #3F5FC9;outline-offset:-2px}';
+// A text field's frame shows its focus.
+const focusRing =
+  ':focus-visible:not(input:not([role=switch]),textarea){outline:2px solid #3F5FC9;outline-offset:-2px}';
 const page = path.join(exportDir, 'index.html');
 const html = await readFile(page, 'utf8');
 await writeFile(

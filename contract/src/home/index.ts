@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { endpoint } from '../api';
+import { invoiceSchema } from '../billing';
 import { appointmentSchema } from '../booking';
 import { petSchema } from '../pets';
 import { planItemSchema } from '../plans';
@@ -13,6 +14,8 @@ const homeSchema = z.object({
   certificates: z.array(certificateSchema),
   /** Open, and due within 7 days. */
   tasks: z.array(planItemSchema),
+  /** Unpaid. */
+  invoices: z.array(invoiceSchema),
 });
 export type Home = z.infer<typeof homeSchema>;
 
@@ -22,5 +25,14 @@ export const getHome = endpoint({
   summary: "Read everything on an owner's Home at once",
   access: 'user',
   response: homeSchema,
-  subjects: ['account', 'pet', 'appointment', 'document', 'vaccination', 'plan', 'invoice'],
+  subjects: [
+    'account',
+    'practice',
+    'pet',
+    'appointment',
+    'document',
+    'vaccination',
+    'plan',
+    'invoice',
+  ],
 });

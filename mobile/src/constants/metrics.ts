@@ -35,6 +35,7 @@ export const measure = {
   topBar: 48,
   tabBar: 82,
   sideBar: 216,
+  sideColumn: 400,
   hero: 154,
   dialog: 360,
   /** Owner pages, forms and sheets on a wide screen. */

@@ -53,7 +53,7 @@ export function ListCard({
           {trailing}
         </View>
       </Frame>
-      {Boolean(children) && <View style={styles.foot}>{children}</View>}
+      {children}
     </View>
   );
 }
@@ -64,8 +64,16 @@ const styles = StyleSheet.create({
     borderColor: palette.lineFirm,
     borderRadius: corner.listCard,
     borderWidth: 1,
+    gap: space.md,
+    padding: space.block,
   },
-  face: { borderRadius: corner.listCard, gap: space.xs, padding: space.block },
+  // Reaches the card's edges, so that all of it can be tapped.
+  face: {
+    borderRadius: corner.listCard,
+    gap: space.xs,
+    margin: -space.block,
+    padding: space.block,
+  },
   top: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -75,5 +83,4 @@ const styles = StyleSheet.create({
   },
   main: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
   words: { flex: 1 },
-  foot: { gap: space.sm, paddingBottom: space.block, paddingHorizontal: space.block },
 });

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { type Gap, space } from '@/constants';
+import { type Gap, measure, space } from '@/constants';
 
 import { useIsWide } from './pageWidth';
 
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   cell: { flexGrow: 1, flexShrink: 1 },
-  side: { width: 400 },
+  side: { width: measure.sideColumn },
 });

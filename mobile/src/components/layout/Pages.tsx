@@ -59,7 +59,7 @@ export function StepPage({
           accessible
           role="img"
           aria-label={t('common.step', { step, steps })}
-          style={styles.track}
+          style={[styles.track, styles.wrapped]}
         >
           {Array.from({ length: steps }, (_, index) => (
             <View key={index} style={styles.track}>
@@ -77,6 +77,7 @@ export function StepPage({
 const styles = StyleSheet.create({
   opening: { alignItems: 'center', gap: space.block, paddingVertical: space.sm },
   track: { alignItems: 'center', flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'center', rowGap: space.sm },
   dot: { backgroundColor: palette.lineFirm, borderRadius: corner.round, height: 16, width: 16 },
   link: { backgroundColor: palette.lineFirm, height: 2, width: space.section },
   reached: { backgroundColor: palette.periwinkle },

@@ -55,7 +55,7 @@ export function PushedTopBar({
       <View style={styles.edge}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       </View>
-      <Text variant="cardTitle" heading={1} numberOfLines={2} centered>
+      <Text variant="cardTitle" heading={1} numberOfLines={2} centered style={styles.title}>
         {title}
       </Text>
       <View style={[styles.edge, styles.end, action && styles.withAction]}>
@@ -75,13 +75,14 @@ const styles = StyleSheet.create({
   },
   tabBar: { paddingLeft: space.gutter },
   tabTitle: { flex: 1, marginLeft: space.xs },
-  edge: { flexBasis: 88, flexGrow: 1, flexShrink: 100, minWidth: measure.target },
+  // The edges share what the title leaves, which centres it.
+  edge: { flexBasis: measure.target, flexGrow: 1, flexShrink: 0 },
   end: { alignItems: 'flex-end' },
   withAction: {
     flexBasis: 'auto',
-    flexShrink: 0,
-    minWidth: 88,
-    maxWidth: '50%',
+    maxWidth: '45%',
+    minWidth: measure.target,
     paddingRight: space.md,
   },
+  title: { minWidth: 0 },
 });

@@ -6,8 +6,6 @@ export const home: typeof english = {
   evening: 'Guten Abend, {{name}}',
   scan: 'QR-Code scannen',
   callNamed: '{{name}} anrufen',
-  noVisit: 'Zeit für einen Besuch?',
-  noVisitMessage: 'Freie Termine finden, rund um die Uhr.',
-  thisWeek: 'Diese Woche',
+  call: 'Praxis anrufen',
   yourPets: 'Ihre Tiere',
 };

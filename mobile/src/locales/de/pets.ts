@@ -33,7 +33,6 @@ export const pets: typeof english = {
     passportNumber: 'Passnummer',
     passportHelp: 'Bei Pferden die Lebensnummer (UELN)',
     practice: 'Praxis',
-    deceasedOn: 'Verstorben am',
   },
   add: 'Tier hinzufügen',
   first: 'Fügen Sie Ihr erstes Tier hinzu',
@@ -49,10 +48,10 @@ export const pets: typeof english = {
   added: 'Tier hinzugefügt',
   deceased: 'Verstorben',
   deleted: 'Gelöscht',
-  book: 'Termin buchen',
   unlinked: {
     title: 'Verbinden Sie sich mit Ihrer Praxis',
-    message: 'Bitten Sie Ihre Praxis um eine Einladung und geben Sie den Code in den Einstellungen ein.',
+    message:
+      'Bitten Sie Ihre Praxis um eine Einladung und geben Sie den Code in den Einstellungen ein.',
     action: 'Code eingeben',
   },
   segments: {
@@ -91,8 +90,6 @@ export const pets: typeof english = {
     owner: 'Tierhalter',
     pets: 'Tiere',
     noPets: 'Noch keine Tiere.',
-    usesApp: 'Nutzt die App',
-    noAccount: 'Kein Konto',
     newInvoice: 'Neue Rechnung',
   },
   errors: {
@@ -103,6 +100,7 @@ export const pets: typeof english = {
     identity_locked: 'Tierart, Geburtsdatum und Mikrochip kann jetzt nur noch Ihre Praxis ändern',
     pet_has_appointment: 'Für dieses Tier steht ein Termin an. Sagen Sie ihn zuerst ab.',
     owner_required: 'Wählen Sie, wem das Tier gehört',
-    email_is_sign_in: 'Mit dieser Adresse meldet sich der Kunde an. Sie lässt sich hier nicht ändern.',
+    email_is_sign_in:
+      'Mit dieser Adresse meldet sich der Kunde an. Sie lässt sich hier nicht ändern.',
   },
 };

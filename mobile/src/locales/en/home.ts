@@ -4,8 +4,6 @@ export const home = {
   evening: 'Good evening, {{name}}',
   scan: 'Scan QR code',
   callNamed: 'Call {{name}}',
-  noVisit: 'Need the vet?',
-  noVisitMessage: 'Find a free time in a few taps, day or night.',
-  thisWeek: 'This week',
+  call: 'Call the practice',
   yourPets: 'Your pets',
 };

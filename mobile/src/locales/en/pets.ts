@@ -31,7 +31,6 @@ export const pets = {
     passportNumber: 'Passport number',
     passportHelp: 'For a horse, its UELN',
     practice: 'Practice',
-    deceasedOn: 'Died on',
   },
   add: 'Add pet',
   first: 'Add your first pet',
@@ -47,7 +46,6 @@ export const pets = {
   added: 'Pet added',
   deceased: 'Deceased',
   deleted: 'Deleted',
-  book: 'Book appointment',
   unlinked: {
     title: 'Join your practice',
     message: 'Ask your practice for an invitation, and enter its code in Settings.',
@@ -89,8 +87,6 @@ export const pets = {
     owner: 'Owner',
     pets: 'Pets',
     noPets: 'No pets yet.',
-    usesApp: 'Uses the app',
-    noAccount: 'No account',
     newInvoice: 'New invoice',
   },
   errors: {

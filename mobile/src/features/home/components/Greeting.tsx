@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { PersonAvatar, PillButton, Text } from '@/components/common';
 import { Column, Inline } from '@/components/layout';
 import { PetPicture } from '@/features/pets/components/PetPicture';
-import { useFormat, useNow, useOnline, useUser } from '@/hooks';
+import { useFormat, useNow, usePractice, useUser } from '@/hooks';
 import { deviceOffsets } from '@/utils/clock';
+import { dial } from '@/utils/dial';
 
 function partOfDay(time: string): 'morning' | 'afternoon' | 'evening' {
   if (time >= '04:00' && time < '11:00') return 'morning';
@@ -20,12 +21,12 @@ function firstName(name: string): string {
   return name.split(/\s+/).find((word) => !word.endsWith('.')) ?? name;
 }
 
-/** `pet` stands for the household, once there is one to book for. */
+/** `pet` stands for the household, once there is one. */
 export function Greeting({ pet }: { pet: Pet | undefined }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { name } = useUser();
-  const online = useOnline();
+  const phone = usePractice(pet?.practiceId)?.phone;
   const now = useNow();
   const { date, time } = wallClock(now, deviceOffsets(now));
   return (
@@ -41,17 +42,18 @@ export function Greeting({ pet }: { pet: Pet | undefined }): ReactElement {
         <Inline>
           <PillButton
             outlined
-            icon="calendar-outline"
-            label={t('pets.book')}
-            disabled={!online}
-            onPress={() => router.push('/book')}
-          />
-          <PillButton
-            outlined
             icon="qr-code-outline"
             label={t('home.scan')}
             onPress={() => router.push('/checkin')}
           />
+          {phone && (
+            <PillButton
+              outlined
+              icon="call-outline"
+              label={t('home.call')}
+              onPress={() => dial(phone)}
+            />
+          )}
         </Inline>
       )}
     </Column>

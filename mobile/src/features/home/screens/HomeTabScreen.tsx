@@ -1,11 +1,16 @@
 import { getHome, type Home } from '@vetpractice/contract/home';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, QueryView } from '@/components/common';
+import { QueryView } from '@/components/common';
 import { TabPage } from '@/components/layout';
+import { UnpaidBills } from '@/features/billing/components/UnpaidBills';
+import { NextAppointment } from '@/features/booking/components/NextAppointment';
+import { VisitBanners } from '@/features/checkin/components/VisitBanners';
+import { UnsignedDocuments } from '@/features/documents/components/UnsignedDocuments';
 import { FirstPetView } from '@/features/pets/components/FirstPetView';
+import { TaskRows } from '@/features/plans/components/TaskRows';
+import { DueVaccinations } from '@/features/vaccinations/components/DueVaccinations';
 import { useRead } from '@/hooks';
 
 import { Greeting } from '../components/Greeting';
@@ -13,19 +18,15 @@ import { PetTiles } from '../components/PetTiles';
 import { PracticeRows } from '../components/PracticeRows';
 
 /** Most urgent first. A card with nothing to say leaves itself out. */
-function HomeCards({ pets, appointments }: Home): ReactElement {
-  const { t } = useTranslation();
-  const canBook = pets.some((pet) => !pet.deceasedOn);
+function HomeCards({ pets, appointments, tasks, invoices }: Home): ReactElement {
   return (
     <>
-      {canBook && appointments.length === 0 && (
-        <Banner
-          icon="calendar"
-          title={t('home.noVisit')}
-          message={t('home.noVisitMessage')}
-          onPress={() => router.push('/book')}
-        />
-      )}
+      <VisitBanners appointments={appointments} />
+      <UnsignedDocuments appointments={appointments} />
+      {pets.some((pet) => !pet.deceasedOn) && <NextAppointment appointments={appointments} />}
+      <TaskRows tasks={tasks} />
+      <DueVaccinations />
+      <UnpaidBills invoices={invoices} />
       {pets.length > 0 ? <PetTiles pets={pets} /> : <FirstPetView />}
     </>
   );

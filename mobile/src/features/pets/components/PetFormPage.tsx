@@ -1,13 +1,16 @@
-import { sexSchema } from '@vetpractice/contract/pets';
+import { deletePet, sexSchema } from '@vetpractice/contract/pets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, Card, SpeciesAvatar } from '@/components/common';
+import { Callout, Card } from '@/components/common';
 import { SubmitButton } from '@/components/form';
-import { Column, FormPage } from '@/components/layout';
+import { FormDeleteButton } from '@/components/form/FormDeleteButton';
+import { FormPage } from '@/components/layout';
+import { showToast } from '@/components/modal';
+import { PhotoField } from '@/features/files/components/PhotoField';
+import { useWrite } from '@/hooks';
 
 import { type PetFormOptions, usePetForm } from '../hooks/usePetForm';
-import { DeletePetButton } from './DeletePetButton';
 import { SpeciesField } from './SpeciesField';
 
 export function PetFormPage({
@@ -17,6 +20,7 @@ export function PetFormPage({
   const { t } = useTranslation();
   const { pet, practices } = options;
   const form = usePetForm(options);
+  const removal = useWrite(deletePet);
   const locked = pet?.identityLocked;
 
   return (
@@ -24,11 +28,13 @@ export function PetFormPage({
       title={t(pet ? 'pets.edit' : 'pets.add')}
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
-      <Column align="center">
-        <form.Subscribe selector={(state) => state.values.species}>
-          {(species) => <SpeciesAvatar species={species ?? 'dog'} size={102} />}
-        </form.Subscribe>
-      </Column>
+      <form.Subscribe selector={(state) => state.values.species}>
+        {(species) => (
+          <form.AppField name="photoUrl">
+            {() => <PhotoField species={species ?? 'dog'} />}
+          </form.AppField>
+        )}
+      </form.Subscribe>
       {locked && <Callout icon="lock-closed" message={t('pets.locked')} />}
 
       <Card variant="group" title={t('pets.about')}>
@@ -99,10 +105,15 @@ export function PetFormPage({
       </Card>
 
       {pet && !pet.deletedAt && (
-        <DeletePetButton
-          pet={pet}
+        <FormDeleteButton
+          form={form}
+          label={t('pets.removal.action')}
+          question={t('pets.removal.title', { name: pet.name })}
+          consequence={t('pets.removal.message')}
+          busy={removal.busy}
+          remove={() => removal.run({ params: { id: pet.id } })}
           onDeleted={() => {
-            form.reset();
+            showToast(t('pets.removal.done'), 'good');
             onDeleted?.();
           }}
         />

@@ -2,6 +2,7 @@ import type { Species } from '@vetpractice/contract/pets';
 import type { ReactElement } from 'react';
 
 import { SpeciesAvatar } from '@/components/common';
+import { StoredPhoto } from '@/features/files/components/StoredPhoto';
 
 interface PetPictureProps {
   pet: { species: Species; photoUrl?: string | null };
@@ -10,5 +11,9 @@ interface PetPictureProps {
 
 /** The pet's photo, over its species' drawing. */
 export function PetPicture({ pet, size }: PetPictureProps): ReactElement {
-  return <SpeciesAvatar species={pet.species} size={size} />;
+  return (
+    <SpeciesAvatar species={pet.species} size={size}>
+      {pet.photoUrl && <StoredPhoto url={pet.photoUrl} />}
+    </SpeciesAvatar>
+  );
 }

@@ -14,6 +14,7 @@ import {
   Text,
 } from '@/components/common';
 import { Page, Split } from '@/components/layout';
+import { ClientAccountRow } from '@/features/auth/components/ClientAccountRow';
 import { useRead } from '@/hooks';
 
 import { PetCard } from '../components/PetCard';
@@ -23,15 +24,7 @@ function ClientDetails({ client }: { client: Client }): ReactElement {
   const contact = (['phone', 'email', 'address'] as const).filter((field) => client[field]);
   return (
     <>
-      <Hero
-        avatar={<PersonAvatar name={client.name} size={80} />}
-        title={client.name}
-        status={
-          client.userId
-            ? { label: t('pets.client.usesApp'), tone: 'good', icon: 'phone-portrait' }
-            : { label: t('pets.client.noAccount'), tone: 'warm', icon: 'call' }
-        }
-      />
+      <Hero avatar={<PersonAvatar name={client.name} size={80} />} title={client.name} />
       {contact.length > 0 && (
         <RowGroup>
           {contact.map((field) => (
@@ -39,6 +32,7 @@ function ClientDetails({ client }: { client: Client }): ReactElement {
           ))}
         </RowGroup>
       )}
+      <ClientAccountRow clientId={client.id} />
       <RowGroup>
         <Row
           icon="receipt-outline"
@@ -70,7 +64,11 @@ export function ClientScreen(): ReactElement {
             >
               {client.pets.length === 0 && <Text color="grey">{t('pets.client.noPets')}</Text>}
               {client.pets.map((pet) => (
-                <PetCard key={pet.id} pet={pet} onPress={() => router.push(`/staff/pet/${pet.id}`)} />
+                <PetCard
+                  key={pet.id}
+                  pet={pet}
+                  onPress={() => router.push(`/staff/pet/${pet.id}`)}
+                />
               ))}
             </Section>
           </Split>

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type Action, QueryView } from '@/components/common';
 import { TabPage } from '@/components/layout';
+import { NextDue } from '@/features/plans/components/NextDue';
+import { PetVaccinationDue } from '@/features/vaccinations/components/DueVaccinations';
 import { useRead } from '@/hooks';
 
 import { FirstPetView } from '../components/FirstPetView';
@@ -33,7 +35,14 @@ export function PetsScreen(): ReactElement {
                 pet={pet}
                 practiceName={practiceName(pet)}
                 onPress={() => router.push(`/pet/${pet.id}`)}
-              />
+              >
+                {!pet.deceasedOn && (
+                  <>
+                    <NextDue petId={pet.id} />
+                    <PetVaccinationDue petId={pet.id} />
+                  </>
+                )}
+              </PetCard>
             ))
           )
         }

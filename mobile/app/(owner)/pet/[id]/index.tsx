@@ -1,0 +1,1 @@
+export { OwnPetScreen as default } from '@/features/pets/screens/OwnPetScreen';
