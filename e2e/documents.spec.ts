@@ -12,7 +12,8 @@ test('an owner signs four documents in one flow, reads one again, and finds the 
   openPage,
 }) => {
   const visit = await bookVisit(practice, owner);
-  const page = await openPage(owner, `/sign/${visit.id}`);
+  const page = await openPage(owner);
+  await button(page, /^4 documents to sign/).click();
   await expect(page.getByRole('img', { name: 'Step 1 of 4' })).toBeVisible();
   await expectAccessible(page);
 

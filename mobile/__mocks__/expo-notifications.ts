@@ -5,12 +5,6 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' };
 /** The phone's notification centre: what it shows now, and what it holds for later, by identifier. */
 export const centre = { allowed: true, shown: new Map(), scheduled: new Map() };
 
-afterEach(() => {
-  centre.allowed = true;
-  centre.shown.clear();
-  centre.scheduled.clear();
-});
-
 export const getPermissionsAsync = async () => ({ granted: centre.allowed, canAskAgain: false });
 export const requestPermissionsAsync = getPermissionsAsync;
 

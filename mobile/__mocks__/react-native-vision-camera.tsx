@@ -4,10 +4,6 @@ import { View } from 'react-native';
 /** What the user answers when asked for the camera. */
 export const cameraAccess = { allowed: true };
 
-afterEach(() => {
-  cameraAccess.allowed = true;
-});
-
 export function useCameraPermission() {
   const [hasPermission, setHasPermission] = useState(false);
   const [requestPermission] = useState(() => async () => {

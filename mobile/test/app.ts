@@ -4,9 +4,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { centre } from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import type { AppStateStatus } from 'react-native';
+import { cameraAccess } from 'react-native-vision-camera';
 
 import { i18n } from '@/locales';
 import { queryClient } from '@/services/queries';
@@ -47,6 +49,8 @@ afterEach(async () => {
   await endSession();
   await AsyncStorage.clear();
   SecureStore.keychain.clear();
+  Object.assign(centre, { allowed: true, shown: new Map(), scheduled: new Map() });
+  cameraAccess.allowed = true;
   await setAirplaneMode(false);
   onlineManager.setOnline(true);
   await i18n.changeLanguage('en');

@@ -1,10 +1,16 @@
 import { createInvitation, getMe } from '@vetpractice/contract/auth';
-import { bookAppointment, listAppointments } from '@vetpractice/contract/booking';
+import { bookAppointment, getAppointment, listAppointments } from '@vetpractice/contract/booking';
+import { callIn } from '@vetpractice/contract/checkin';
 import { createPet, listPets } from '@vetpractice/contract/pets';
+import { player } from 'expo-audio';
+import { centre } from 'expo-notifications';
 
-import { publishSlot, usualReason } from '../../server/test/fixtures/booking';
+import { bookVisit, publishSlot, usualReason } from '../../server/test/fixtures/booking';
+import { dayCode, readyVisit, SOON, waitingVisit } from '../../server/test/fixtures/checkin';
+import { signatureOf, signDocuments } from '../../server/test/fixtures/documents';
+import { openLive } from '../../server/test/liveClient';
 import { newEmail } from '../../server/test/world';
-import { fill, fireEvent, openApp, press, screen, setTime, world } from './app';
+import { fill, fireEvent, openApp, press, screen, setTime, waitFor, world } from './app';
 
 async function signUp(email: string, invitationCode: string) {
   await openApp(null);
@@ -38,6 +44,24 @@ async function chooseEarliestSlot(practice) {
   await press('Book appointment');
   await press(new RegExp(usualReason(practice)), 'radio');
   await press(/Earliest free time/);
+}
+
+async function sign(title: string) {
+  await screen.findByRole('heading', { name: title });
+  if (title === 'Medical history form') {
+    await press('Normal', 'radio');
+    await press('No', 'radio');
+  }
+  fireEvent(screen.getByTestId('signature-canvas'), 'stroke', signatureOf()[0]);
+  await press('Submit');
+}
+
+async function scan(payload: string) {
+  fireEvent(await screen.findByTestId('camera'), 'seeQr', payload);
+}
+
+async function stateOf(visit, owner) {
+  return (await owner.call(getAppointment, { params: visit })).state;
 }
 
 test('Acceptance check 1: a valid invitation leads to an empty Home, linked to the practice', async () => {
@@ -117,4 +141,97 @@ test('Acceptance check 5: the second owner to confirm sees "Slot just taken"', a
   await screen.findAllByText('Slot just taken');
   await screen.findByText('No free times');
   expect((await second.owner.call(listAppointments)).items).toEqual([]);
+});
+
+test('Acceptance check 6: a pending history form blocks check-in until it is submitted', async () => {
+  const practice = await world.practice();
+  const owner = await practice.owner();
+  const visit = await bookVisit(practice, owner, { start: SOON });
+  await signDocuments(owner, visit.documents.slice(0, 3));
+  const { payload } = await dayCode(practice);
+
+  await openApp(owner, '/checkin');
+  await scan(payload);
+  await screen.findByText('Please complete these first: Medical history form.');
+  expect(await stateOf(visit, owner)).toBe('confirmed');
+
+  await press('Complete documents');
+  await sign('Medical history form');
+  await scan(payload);
+  await screen.findByRole('heading', { name: 'Checked in' });
+  expect(await stateOf(visit, owner)).toBe('checked_in');
+});
+
+test('Acceptance check 7: the QR from yesterday is an invalid code', async () => {
+  const practice = await world.practice();
+  const owner = await practice.owner();
+  const visit = await readyVisit(practice, owner);
+
+  await openApp(owner, '/checkin');
+  await scan((await dayCode(practice, '2027-01-10')).payload);
+
+  await screen.findByText('Invalid code');
+  expect(await stateOf(visit, owner)).toBe('confirmed');
+});
+
+test('Acceptance check 8: staff tap Call with room 2, a push goes out, and Waiting shows the room', async () => {
+  const practice = await world.practice();
+  const owner = await practice.owner();
+  const visit = await waitingVisit(practice, owner);
+  const ownersPhone = await openLive(world.url, owner.token);
+
+  await openApp(await practice.staff(), '/staff/today');
+  await press('Call: Bruno');
+  await press('Room 2');
+  expect(await ownersPhone.waitFor({ type: 'called' })).toMatchObject({
+    appointmentId: visit.id,
+    room: '2',
+  });
+  ownersPhone.close();
+
+  await openApp(owner, '/waiting');
+  await screen.findByRole('heading', { name: 'Please come in, room 2' });
+});
+
+test('a new owner joins, adds a pet, books, signs, scans, and is called into room 2', async () => {
+  const practice = await world.practice();
+  const email = newEmail();
+  const { code } = await practice.manager.call(createInvitation, { body: { email } });
+  await publishSlot(practice, { start: SOON });
+
+  await signUp(email, code);
+  await press('Add pet');
+  await fill('Name', 'Bruno');
+  await press(/Dog/, 'radio');
+  await press('Save');
+  await chooseEarliestSlot(practice);
+  await press('Confirm booking');
+
+  await press(/Treatment contract/);
+  await sign('Treatment contract');
+  await sign('Anaesthetic information');
+  await sign('Data protection agreement');
+  await sign('Medical history form');
+  await press('Done');
+
+  await press('Check in');
+  await scan((await dayCode(practice)).payload);
+  await screen.findByText('You are next');
+
+  const [visit] = (await (await world.signIn(email)).call(listAppointments)).items;
+  player.play.mockClear();
+  await practice.manager.call(callIn, { params: visit, body: { room: '2' } });
+  await screen.findByRole('heading', { name: 'Please come in, room 2' });
+  await waitFor(() => {
+    expect([...centre.shown.values()]).toMatchObject([
+      { content: { title: 'Bruno', body: 'Please come in, room 2' } },
+    ]);
+    expect(player.play).toHaveBeenCalledTimes(1);
+  });
+
+  await press('On my way');
+  await waitFor(async () => {
+    const called = await practice.manager.call(getAppointment, { params: visit });
+    expect(called.callAnsweredAt).not.toBeNull();
+  });
 });
