@@ -1,8 +1,13 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { removeSharedPdfs } from './print/sharedPdfs';
+import { onSignOut } from './session';
+
 import { startCrashReports } from './crashes/reporter';
 
 // The root layout hides it once the stored sign-in has been read.
 void preventAutoHideAsync();
 
 void startCrashReports();
+
+onSignOut(removeSharedPdfs);

@@ -6,7 +6,8 @@ import { PersonAvatar, Row, RowGroup } from '@/components/common';
 import { FormPage } from '@/components/layout';
 import { confirm } from '@/components/modal';
 import { FileLockSetting } from '@/features/records/components/FileLockSetting';
-import { useUser } from '@/hooks';
+import { RemindersRow } from '@/features/reminders/components/RemindersRow';
+import { useOwnerPractices, useUser } from '@/hooks';
 import { signOut } from '@/services/signOut';
 
 import { LanguageRow } from '../components/LanguageRow';
@@ -15,6 +16,7 @@ import { WorkRows } from '../components/WorkRows';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const isClient = useOwnerPractices().length > 0;
 
   const askToSignOut = async (): Promise<void> => {
     const agreed = await confirm({
@@ -46,6 +48,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.push('/settings/practices')}
         />
         <LanguageRow />
+        {isClient && <RemindersRow />}
       </RowGroup>
       <FileLockSetting />
       <RowGroup title={t('settings.account')}>

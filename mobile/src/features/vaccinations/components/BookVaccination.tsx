@@ -5,8 +5,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '@/components/common';
-import { requireOnline, useFormat, usePractice, useRead } from '@/hooks';
+import { Row } from '@/components/common';
+import { BookButton } from '@/features/booking/components/BookButton';
+import { useFormat, usePractice, useRead } from '@/hooks';
 
 /** Offers to book the pet's vaccination or, once that is done, shows the visit. */
 export function BookVaccination({ certificate }: { certificate: Certificate }): ReactElement {
@@ -29,12 +30,11 @@ export function BookVaccination({ certificate }: { certificate: Certificate }): 
   const reason = practice?.reasons.find(isVaccinationReason);
   const params = { petId: pet.id, ...(reason && { reason }) };
   return (
-    <Button
+    <BookButton
       compact
-      icon="calendar-outline"
       label={t('vaccinations.book')}
       accessibilityLabel={t('vaccinations.bookFor', { pet: pet.name })}
-      onPress={() => requireOnline() && router.push({ pathname: '/book', params })}
+      params={params}
     />
   );
 }
