@@ -6,9 +6,15 @@ import { printedSheets, readQr } from './support/pdf';
 
 test.use({ startTime: '2027-01-11T11:00:00.000Z' });
 
-test('Acceptance check 12: a vaccination valid for 20 more days is Due soon, with a reminder', async ({ practice, owner, openPage }) => {
+test('Acceptance check 12: a vaccination valid for 20 more days is Due soon, with a reminder', async ({
+  practice,
+  owner,
+  openPage,
+}) => {
   const pet = await vaccinatedDog(practice, owner, []);
-  const page = await openPage(owner, `/pet/${pet.id}?tab=vaccinations`, { timezoneId: 'Europe/Berlin' });
+  const page = await openPage(owner, `/pet/${pet.id}?tab=vaccinations`, {
+    timezoneId: 'Europe/Berlin',
+  });
   await expect(seen(page, 'No vaccinations recorded')).toBeVisible();
 
   const desk = await openPage(practice.manager, `/staff/pet/${pet.id}?tab=vaccinations`, DESK);
@@ -24,21 +30,18 @@ test('Acceptance check 12: a vaccination valid for 20 more days is Due soon, wit
   await button(desk, 'Save vaccination').click();
   await expect(seen(desk, 'This is required')).toBeVisible();
   await expectAccessible(desk);
-  //SHOT desk form
   await button(desk, 'Remove Disease').click();
   await button(desk, 'Save vaccination').click();
 
   await expect(seen(page, /^Due soon$/)).toBeVisible();
   await expect(seen(page, 'Reminder: Tomorrow, 09:00')).toBeVisible();
   await expectAccessible(page);
-  //SHOT page cert
   await seen(page, 'Reminder: Tomorrow, 09:00').click();
   await button(page, /^Vaccinations/).click();
   await field(page, 'Time').fill('18:30');
   await button(page, 'Save').click();
   await expect(seen(page, 'Today, 18:30')).toBeVisible();
   await expectAccessible(page);
-  //SHOT page reminders
   await seen(page, 'Bruno: vaccination due').click();
 
   await button(desk, /^Correct or void Distemper/).click();
@@ -48,7 +51,6 @@ test('Acceptance check 12: a vaccination valid for 20 more days is Due soon, wit
   await button(desk, 'Save vaccination').click();
   await expect(seen(desk, 'Voided entries (3)')).toBeVisible();
   await expect(seen(page, 'A124')).toBeVisible();
-  //SHOT desk staff
 
   await button(page, 'Book vaccination for Bruno').click();
   await expect(page).toHaveURL(new RegExp(`/book\\?petId=${pet.id}&reason=Vaccination`));
@@ -58,7 +60,11 @@ test('Acceptance check 12: a vaccination valid for 20 more days is Due soon, wit
   await expect(seen(desk, 'This animal has died')).toBeVisible();
 });
 
-test('the PDF keeps names and dates over several pages, and its QR opens the public page', async ({ practice, owner, openPage }) => {
+test('the PDF keeps names and dates over several pages, and its QR opens the public page', async ({
+  practice,
+  owner,
+  openPage,
+}) => {
   const name = 'Zoë <Łatka> & Co';
   const history = Array.from({ length: 24 }, (_, index) => ({
     vaccine: 'Leptospirosis',
@@ -67,16 +73,29 @@ test('the PDF keeps names and dates over several pages, and its QR opens the pub
     givenAt: `2025-05-${String(index + 1).padStart(2, '0')}`,
     validUntil: '2026-05-01',
   }));
-  const pet = await vaccinatedDog(practice, owner, [{}, ...history], { name, microchip: '040098100123456' });
-  const page = await openPage(owner, `/pet/${pet.id}?tab=vaccinations`, { timezoneId: 'America/Los_Angeles' });
-  const facts = [name, '1 Jan 2020', '1 Mar 2026', '040098100123456', 'Expired', 'travel before 22 Mar 2026'];
+  const pet = await vaccinatedDog(practice, owner, [{}, ...history], {
+    name,
+    microchip: '040098100123456',
+  });
+  const page = await openPage(owner, `/pet/${pet.id}?tab=vaccinations`, {
+    timezoneId: 'America/Los_Angeles',
+  });
+  const facts = [
+    name,
+    '1 Jan 2020',
+    '1 Mar 2026',
+    '040098100123456',
+    'Expired',
+    'travel before 22 Mar 2026',
+  ];
   for (const fact of facts) await expect(seen(page, fact)).toBeVisible();
   const { verifyUrl } = await owner.call(getCertificate, { params: { id: pet.id } });
-  expect(await readQr(await page.getByRole('img', { name: /^QR code/ }).screenshot())).toBe(verifyUrl);
+  expect(await readQr(await page.getByRole('img', { name: /^QR code/ }).screenshot())).toBe(
+    verifyUrl,
+  );
 
   await button(page, 'Share PDF').click();
   const { sheets, picture } = await printedSheets(page);
-  //PDF
   expect(sheets.length).toBeGreaterThan(1);
   for (const fact of [...facts, 'Status on 11 Jan 2027', 'does not replace a pet passport']) {
     expect(sheets[0].text).toContain(fact);
@@ -92,7 +111,6 @@ test('the PDF keeps names and dates over several pages, and its QR opens the pub
   const kennel = await openPage(null, scanned);
   for (const fact of facts) await expect(seen(kennel, fact)).toBeVisible();
   await expectAccessible(kennel);
-  //SHOT kennel verify
 
   await button(page, 'Replace the code').click();
   await button(page, 'Replace').click();
@@ -101,11 +119,15 @@ test('the PDF keeps names and dates over several pages, and its QR opens the pub
   await expect(seen(kennel, 'No certificate at this address')).toBeVisible();
 });
 
-test('a certificate that was never opened is there offline 60 days later, Expired', async ({ practice, owner, openPage, setTime }) => {
+test('a certificate that was never opened is there offline 60 days later, Expired', async ({
+  practice,
+  owner,
+  openPage,
+  setTime,
+}) => {
   const pet = await vaccinatedDog(practice, owner, [{ validUntil: '2027-01-31' }]);
   const page = await openPage(owner, '/', { serviceWorkers: 'allow' });
   await expect(seen(page, 'Rabies: valid until 31 Jan 2027')).toBeVisible();
-  //SHOT page home
   await goOffline(page);
   await setTime('2027-03-12T11:00:00.000Z');
   await page.reload();

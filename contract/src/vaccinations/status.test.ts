@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addDays } from '../time';
-import { addInterval, arrangeDoses, certificateOn, standingOf, suggestedInterval, vaccinationStatus } from '.';
+import {
+  addInterval,
+  arrangeDoses,
+  certificateOn,
+  standingOf,
+  suggestedInterval,
+  vaccinationStatus,
+} from '.';
 
 const dose = (givenAt: string, validUntil: string, rest = {}) => ({
   id: `${givenAt}/${validUntil}`,
@@ -67,7 +74,9 @@ test('the order of entry never changes a certificate', () => {
     );
   const twoOrders = fc
     .array(anyDose, { maxLength: 12 })
-    .chain((all) => fc.tuple(fc.constant(all), fc.shuffledSubarray(all, { minLength: all.length })));
+    .chain((all) =>
+      fc.tuple(fc.constant(all), fc.shuffledSubarray(all, { minLength: all.length })),
+    );
   fc.assert(
     fc.property(twoOrders, ([one, other]) => {
       const arranged = arrangeDoses(one, '2027-01-11');
@@ -79,7 +88,10 @@ test('the order of entry never changes a certificate', () => {
 });
 
 test('a stored certificate expires with time, and a clock set back does not revive it', () => {
-  const doses = [dose('2026-01-01', '2029-01-01'), dose('2026-01-31', '2027-01-31', { vaccine: 'X' })];
+  const doses = [
+    dose('2026-01-01', '2029-01-01'),
+    dose('2026-01-31', '2027-01-31', { vaccine: 'X' }),
+  ];
   const stored = { pet: {}, asOf: '2027-01-11', ...arrangeDoses(doses, '2027-01-11') };
   const later = certificateOn(stored, '2027-03-12');
   expect([stored, later, certificateOn(later, '2026-06-01')].map(standingOf)).toEqual([
@@ -96,5 +108,7 @@ test('suggested dates are short for a puppy and a first dose, and exist after a 
     addInterval(givenAt, suggestedInterval('Staupe', givenAt, { pet, entries: [], history })!);
   expect(until('2028-02-29')).toBe('2028-03-28');
   expect(until('2032-02-29')).toBe('2033-02-28');
-  expect(until('2032-02-29', [dose('2031-03-01', '2032-03-01', { vaccine: 'Distemper' })])).toBe('2035-02-28');
+  expect(until('2032-02-29', [dose('2031-03-01', '2032-03-01', { vaccine: 'Distemper' })])).toBe(
+    '2035-02-28',
+  );
 });

@@ -6,7 +6,16 @@ import { shareAsync } from 'expo-sharing';
 
 import { bookVisit } from '../../../../server/test/fixtures/booking';
 import { vaccinate, vaccinatedDog } from '../../../../server/test/fixtures/vaccinations';
-import { openApp, press, restartApp, screen, setAirplaneMode, setTime, waitFor, world } from '../../../test/app';
+import {
+  openApp,
+  press,
+  restartApp,
+  screen,
+  setAirplaneMode,
+  setTime,
+  waitFor,
+  world,
+} from '../../../test/app';
 
 /** A time on the phone's own clock, whatever zone the tests run in. */
 const onThePhone = (wallClock: string) => new Date(wallClock).toISOString();
@@ -52,7 +61,10 @@ test("a cancelled visit and a pet's death end their reminders", async () => {
   await openApp(owner, '/settings/reminders');
   await waitFor(() =>
     expect(scheduled()).toMatchObject([
-      { at: onThePhone('2027-01-14T09:00'), body: expect.stringContaining(visit.pendingDocuments[0].title) },
+      {
+        at: onThePhone('2027-01-14T09:00'),
+        body: expect.stringContaining(visit.pendingDocuments[0].title),
+      },
       vaccination,
     ]),
   );

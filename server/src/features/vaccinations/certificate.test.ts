@@ -65,7 +65,10 @@ test.each([
   [{ batch: '  ' }, 'batch', 'too_small'],
 ])('%o is refused beside its field', async (wrong, path, code) => {
   const pet = await vaccinatedDog(practice, owner, []);
-  const reply = await manager.attempt(addVaccination, { ...of(pet), body: { ...RABIES, ...wrong } });
+  const reply = await manager.attempt(addVaccination, {
+    ...of(pet),
+    body: { ...RABIES, ...wrong },
+  });
   expect(reply).toMatchObject({ status: 400, body: { fields: [{ path, code }] } });
   expect((await certificateOf(pet)).entries).toEqual([]);
 });
@@ -74,14 +77,20 @@ test('a mistake is replaced whole or not at all, and only staff see what was voi
   const pet = await vaccinatedDog(practice, owner, []);
   const { items } = await manager.call(addInjection, { ...of(pet), body: COMBINATION });
   const replace = (changes) =>
-    manager.attempt(replaceVaccination, { ...of(items[0]), body: { ...COMBINATION, reason: 'Wrong batch', ...changes } });
+    manager.attempt(replaceVaccination, {
+      ...of(items[0]),
+      body: { ...COMBINATION, reason: 'Wrong batch', ...changes },
+    });
   expect((await replace({ givenAt: '2027-01-20' })).status).toBe(400);
   expect((await certificateOf(pet, manager)).voided).toEqual([]);
   expect((await replace({ batch: 'C8' })).status).toBe(201);
   expect((await replace({ batch: 'C9' })).body.code).toBe('already_voided');
   const entries = [{ batch: 'C8' }, { batch: 'C8' }];
   expect(await certificateOf(pet)).toMatchObject({ entries, history: [], voided: [] });
-  expect((await certificateOf(pet, manager)).voided).toMatchObject([{ voidReason: 'Wrong batch' }, {}]);
+  expect((await certificateOf(pet, manager)).voided).toMatchObject([
+    { voidReason: 'Wrong batch' },
+    {},
+  ]);
 });
 
 test('owners write nothing, and strangers find nothing', async () => {
@@ -110,7 +119,13 @@ test('the public page shows the pet, but no owner or voided dose, until its link
   const reply = await fetch(verifyUrl, { headers: { 'accept-language': 'fr, de-AT;q=0.8' } });
   expect(reply.headers.get('x-robots-tag')).toContain('noindex');
   const page = await reply.text();
-  for (const text of ['Zoë &#60;Łatka&#62; &#38; Co', 'Linden', 'Tollwut', 'Gültig', '01.03.2026']) {
+  for (const text of [
+    'Zoë &#60;Łatka&#62; &#38; Co',
+    'Linden',
+    'Tollwut',
+    'Gültig',
+    '01.03.2026',
+  ]) {
     expect(page).toContain(text);
   }
   for (const text of ['Anna', owner.email, pet.id, 'Tetanus']) expect(page).not.toContain(text);
@@ -130,7 +145,10 @@ test('a deceased pet loses its future visits and cannot be booked, but keeps its
   await manager.call(markDeceased, { ...of(pet), body: { deceasedOn: '2027-01-10' } });
   expect((await owner.call(getAppointment, of(visit))).state).toBe('cancelled');
   expect((await owner.attempt(bookAppointment, { body })).status).toBe(422);
-  expect(await certificateOf(pet)).toMatchObject({ pet: { deceasedOn: '2027-01-10' }, entries: [RABIES] });
+  expect(await certificateOf(pet)).toMatchObject({
+    pet: { deceasedOn: '2027-01-10' },
+    entries: [RABIES],
+  });
   await manager.call(unmarkDeceased, of(pet));
   expect((await owner.attempt(bookAppointment, { body })).status).toBe(201);
 });
