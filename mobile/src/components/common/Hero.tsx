@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   disc: { backgroundColor: palette.glaze, borderRadius: corner.round, position: 'absolute' },
   upperDisc: { height: 170, right: -48, top: -72, width: 170 },
   lowerDisc: { bottom: -58, height: 110, right: 64, width: 110 },
-  words: { flexBasis: 140, flexGrow: 1 },
+  words: { flexBasis: 120, flexGrow: 1 },
   status: { marginTop: space.sm },
 });

@@ -18,7 +18,6 @@ export const common: typeof english = {
   retry: 'Erneut versuchen',
   save: 'Speichern',
   saved: 'Gespeichert',
-  search: 'Suchen',
   settings: 'Einstellungen',
   share: 'Teilen',
   showAll: 'Alle anzeigen',

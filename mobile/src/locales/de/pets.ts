@@ -69,7 +69,7 @@ export const pets: typeof english = {
   },
   patients: {
     search: 'Patienten suchen',
-    hint: 'Halter, Tier, Telefon oder Chip',
+    hint: 'Halter, Tier, Telefon, Chip',
     emptyTitle: 'Noch keine Kunden',
     emptyMessage: 'Laden Sie einen Tierhalter in die App ein oder legen Sie einen Kunden an.',
     noMatchTitle: 'Keine Treffer',

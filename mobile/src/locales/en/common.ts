@@ -16,7 +16,6 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   saved: 'Saved',
-  search: 'Search',
   settings: 'Settings',
   share: 'Share',
   showAll: 'Show all',

@@ -66,7 +66,7 @@ export const pets = {
   },
   patients: {
     search: 'Search patients',
-    hint: 'Owner, pet, phone or microchip',
+    hint: 'Owner, pet, phone or chip',
     emptyTitle: 'No clients yet',
     emptyMessage: 'Invite an owner to the app, or add a client who phones.',
     noMatchTitle: 'Nobody found',

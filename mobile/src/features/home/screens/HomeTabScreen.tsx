@@ -25,8 +25,8 @@ function HomeCards({ pets, appointments, tasks, invoices }: Home): ReactElement 
       <UnsignedDocuments appointments={appointments} />
       {pets.some((pet) => !pet.deceasedOn) && <NextAppointment appointments={appointments} />}
       <TaskRows tasks={tasks} />
-      <DueVaccinations />
       <UnpaidBills invoices={invoices} />
+      <DueVaccinations />
       {pets.length > 0 ? <PetTiles pets={pets} /> : <FirstPetView />}
     </>
   );

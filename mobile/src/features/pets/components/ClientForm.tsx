@@ -57,7 +57,9 @@ export function ClientForm({
         {(field) => <field.TextField label={t('pets.client.name')} kind="name" submits />}
       </form.AppField>
       <form.AppField name="phone">
-        {(field) => <field.TextField label={t('pets.client.phone')} kind="phone" optional submits />}
+        {(field) => (
+          <field.TextField label={t('pets.client.phone')} kind="phone" optional submits />
+        )}
       </form.AppField>
       <form.AppField name="email">
         {(field) => (

@@ -27,7 +27,9 @@ function PetTag(props: { pet: Pet; disabled?: boolean; onPress: () => void }): R
       <PetPicture pet={pet} size={36} />
       <View style={styles.tagWords}>
         <Text variant="label">{pet.name}</Text>
-        <Text variant="caption">{status?.label ?? pet.breed ?? t(`pets.species.${pet.species}`)}</Text>
+        <Text variant="caption">
+          {status?.label ?? pet.breed ?? t(`pets.species.${pet.species}`)}
+        </Text>
       </View>
     </Touchable>
   );
@@ -89,7 +91,13 @@ const styles = StyleSheet.create({
     paddingVertical: space.hair,
   },
   client: { flexBasis: 320, flexGrow: 1, flexShrink: 1 },
-  pets: { flexBasis: 320, flexGrow: 6, flexShrink: 1, paddingBottom: space.md, paddingTop: space.xs },
+  pets: {
+    flexBasis: 320,
+    flexGrow: 6,
+    flexShrink: 1,
+    paddingBottom: space.md,
+    paddingTop: space.xs,
+  },
   tag: {
     alignItems: 'center',
     backgroundColor: palette.fill,

@@ -50,6 +50,10 @@ export function EditClientScreen(): ReactElement {
     );
   }
   return (
-    <ClientFormPage title={title} client={query.data} onSaved={() => goBack(`/staff/client/${id}`)} />
+    <ClientFormPage
+      title={title}
+      client={query.data}
+      onSaved={() => goBack(`/staff/client/${id}`)}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, DetailRow, PersonAvatar, Row, RowGroup } from '@/components/common';
-import { Cells, Column, Inline, useIsWide } from '@/components/layout';
+import { Column, Inline, useIsWide } from '@/components/layout';
 import { measure, space } from '@/constants';
 import { BookButton } from '@/features/booking/components/BookButton';
 import { DeceasedControl } from '@/features/vaccinations/components/DeceasedControl';
@@ -53,7 +53,7 @@ function PatientHead({ pet }: { pet: Pet }): ReactElement {
           onPress={() => router.push(`/staff/client/${clientId}`)}
         />
       </RowGroup>
-      <Cells minWidth={170}>
+      <Column gap="sm">
         {!pet.deceasedOn && !pet.deletedAt && <BookButton compact params={{ petId: id }} />}
         <Button
           compact
@@ -62,7 +62,7 @@ function PatientHead({ pet }: { pet: Pet }): ReactElement {
           label={t('pets.client.newInvoice')}
           onPress={() => router.push(`/staff/invoice/new?clientId=${clientId}&petId=${id}`)}
         />
-      </Cells>
+      </Column>
     </>
   );
 }
