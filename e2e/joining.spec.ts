@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createInvitation, getMe } from '@vetpractice/contract/auth';
+import { createClient, createPet } from '@vetpractice/contract/pets';
 
 import { newEmail, type World } from '../server/test/world';
 import { button, expect, expectAccessible, field, seen, test } from './support';
@@ -102,4 +103,29 @@ test('sign-in waits for the server, and the long link signs in', async ({
   await expect(seen(page, `This link signs you in as ${owner.email}`)).toBeVisible();
   await button(page, 'Sign in').click();
   await expect(seen(page, 'Add your first pet')).toBeVisible();
+});
+
+test('the desk invites a client, and detaches an account invited by mistake', async ({
+  world,
+  practice,
+  openPage,
+}) => {
+  const { manager } = practice;
+  const { id: clientId } = await manager.call(createClient, { body: { name: 'Eva Müller' } });
+  await manager.call(createPet, { body: { clientId, name: 'Luna', species: 'cat' } });
+  const email = newEmail();
+
+  const desk = await openPage(manager, `/staff/client/${clientId}`);
+  await button(desk, /Invite to the app/).click();
+  await field(desk, 'E-mail address').fill(email);
+  await button(desk, 'Send invitation').click();
+  const invitationCode = await seen(desk, /^[2-9A-Z]{4}-[2-9A-Z]{4}$/).innerText();
+  const page = await openPage(await world.signIn(email, { invitationCode, name: 'Tom' }));
+  await expect(seen(page, 'Luna')).toBeVisible();
+
+  await button(desk, 'Back').click();
+  await button(desk, 'Detach').click();
+  await button(desk.getByRole('dialog'), 'Detach').click();
+  await expect(button(desk, /Invite to the app/)).toBeVisible();
+  await expect(seen(page, 'Luna')).toBeHidden();
 });
