@@ -18,10 +18,10 @@ export const useCameraDevice = () => ({ id: 'back', hasTorch: true });
 export const useCodeScanner = (scanner) => scanner;
 
 /** `fireEvent(screen.getByTestId('camera'), 'seeQr', text)` holds a QR in front of it. */
-export function Camera({ isActive, codeScanner }) {
+export function Camera({ isActive, codeScanner, torch }) {
   const onSeeQr = (value: string) => {
     if (isActive && codeScanner.codeTypes.includes('qr'))
       codeScanner.onCodeScanned([{ type: 'qr', value }]);
   };
-  return <View testID="camera" onSeeQr={onSeeQr} />;
+  return <View testID="camera" onSeeQr={onSeeQr} torch={torch} />;
 }
