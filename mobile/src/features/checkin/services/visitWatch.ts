@@ -113,8 +113,8 @@ function startWatching(): () => void {
   function update(): void {
     const { data, dataUpdatedAt } = read.getCurrentResult();
     // The copy stored on the device may hold a call that ended hours ago.
-    if (!data || dataUpdatedAt < startedAt) return;
-    takeIn(data.items.filter((visit) => isInProgress(visit, now())).map(withPushedCall));
+    const trusted = (data?.items ?? []).filter(({ id }) => dataUpdatedAt >= startedAt || pushed.has(id));
+    takeIn(trusted.filter((visit) => isInProgress(visit, now())).map(withPushedCall));
   }
 
   const stopReading = read.subscribe(({ isSuccess, isFetching }) => {

@@ -30,7 +30,7 @@ export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDa
     : '';
   return (
     <Inline justify="space-between" gap="xxs">
-      <Inline gap="xxs">
+      <Inline gap="none" wrap={false} style={styles.group}>
         <IconButton
           icon="chevron-back"
           label={t('checkin.board.dayBefore')}
@@ -47,7 +47,7 @@ export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDa
           onPress={() => showDay(addDays(date, 1), today)}
         />
       </Inline>
-      <Inline gap="xs" style={styles.links}>
+      <Inline gap="xs" style={styles.group}>
         {date !== today && (
           <PillButton label={t('checkin.board.toToday')} onPress={() => showDay(today, today)} />
         )}
@@ -87,4 +87,4 @@ export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDa
   );
 }
 
-const styles = StyleSheet.create({ links: { flexShrink: 1 } });
+const styles = StyleSheet.create({ group: { flexShrink: 1 } });

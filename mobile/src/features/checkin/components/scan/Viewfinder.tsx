@@ -57,7 +57,9 @@ const styles = StyleSheet.create({
   window: {
     alignItems: 'center',
     backgroundColor: palette.ink,
+    borderColor: palette.lineFirm,
     borderRadius: corner.panel,
+    borderWidth: 1,
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: 280,
