@@ -60,7 +60,9 @@ export class Directory extends Entry {
   exists = true;
   create() {}
   list() {
-    return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+    return [...disk.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => new File(uri));
   }
   delete() {
     this.list().forEach((file) => file.delete());

@@ -10,7 +10,16 @@ import notifee from 'react-native-notify-kit';
 import { pushGateway } from '@/services/live';
 
 import { dayCode, readyVisit, waitingVisit } from '../../../../server/test/fixtures/checkin';
-import { act, fireEvent, openApp, press, screen, setAppState, waitFor, world } from '../../../test/app';
+import {
+  act,
+  fireEvent,
+  openApp,
+  press,
+  screen,
+  setAppState,
+  waitFor,
+  world,
+} from '../../../test/app';
 
 beforeEach(() => void jest.clearAllMocks());
 
@@ -56,7 +65,9 @@ test('a call rings once, is seen only on a lit screen, and rings again when repe
   setAppState('background');
   await call('2');
   await waitFor(() =>
-    expect(shown()).toMatchObject([{ title: 'Bruno', body: 'Please come in, room 2', interruptionLevel: 'timeSensitive' }]),
+    expect(shown()).toMatchObject([
+      { title: 'Bruno', body: 'Please come in, room 2', interruptionLevel: 'timeSensitive' },
+    ]),
   );
   expect((await stored()).callSeenAt).toBeNull();
   setAppState('active');
@@ -64,7 +75,14 @@ test('a call rings once, is seen only on a lit screen, and rings again when repe
 
   await call('3');
   await waitFor(() => expect(player.play).toHaveBeenCalledTimes(1));
-  act(() => pushGateway.send(owner.id, { type: 'called', appointmentId: params.id, room: '3', callCount: 2 }));
+  act(() =>
+    pushGateway.send(owner.id, {
+      type: 'called',
+      appointmentId: params.id,
+      room: '3',
+      callCount: 2,
+    }),
+  );
   await press('On my way');
   await waitFor(async () => expect((await stored()).callAnsweredAt).not.toBeNull());
   expect(vibrate).toHaveBeenCalledTimes(1);

@@ -1,5 +1,14 @@
 import { cancelAppointment } from '@vetpractice/contract/booking';
-import { checkIn, checkInAll, createDisplay, getCheckinSecret, getDisplayedPractice, listBoard, listVisits, revokeDisplay } from '@vetpractice/contract/checkin';
+import {
+  checkIn,
+  checkInAll,
+  createDisplay,
+  getCheckinSecret,
+  getDisplayedPractice,
+  listBoard,
+  listVisits,
+  revokeDisplay,
+} from '@vetpractice/contract/checkin';
 import { beforeEach, expect, test } from 'vitest';
 
 import { bookVisit } from '../../../test/fixtures/booking';
@@ -56,15 +65,22 @@ test("the code turns at the practice's midnight, and the queue goes on across it
   const [monday, tuesday] = [await dayCode(practice), await dayCode(practice, '2027-01-12')];
   await world.setNow('2027-01-11T22:59:59.999Z');
   expect(await outcome(before, { code: tuesday.digits })).toBe('409 invalid_code');
-  expect(await outcome(before, { code: monday.digits.replace(/.../, ' $& ') })).toBe('200 checked_in');
+  expect(await outcome(before, { code: monday.digits.replace(/.../, ' $& ') })).toBe(
+    '200 checked_in',
+  );
   await world.setNow('2027-01-11T23:00:00.000Z');
   expect(await outcome(after, { payload: monday.payload })).toBe('409 invalid_code');
   expect(await outcome(after, { payload: tuesday.payload })).toBe('200 checked_in');
   const { items } = await practice.manager.call(listBoard, { query: {} });
-  expect(Object.fromEntries(items.map((row) => [row.petName, row.queuePos]))).toEqual({ Bruno: 1, Mimi: 2 });
+  expect(Object.fromEntries(items.map((row) => [row.petName, row.queuePos]))).toEqual({
+    Bruno: 1,
+    Mimi: 2,
+  });
 
   await world.setNow('2027-01-12T11:00:00.000Z');
-  expect((await owner.call(listVisits, {})).items).toMatchObject([{ petName: 'Mimi', queuePos: 1 }]);
+  expect((await owner.call(listVisits, {})).items).toMatchObject([
+    { petName: 'Mimi', queuePos: 1 },
+  ]);
 });
 
 test('ten wrong codes pause that user for ten minutes', async () => {
@@ -88,7 +104,10 @@ test('one scan takes every pet that is due and explains the rest; a second chang
 
   const first = await owner.call(checkInAll, { body });
   expect(first).toMatchObject({
-    checkedIn: [{ petName: 'Bruno', queuePos: 1 }, { petName: 'Luna', queuePos: 2, waitMinutes: 20 }],
+    checkedIn: [
+      { petName: 'Bruno', queuePos: 1 },
+      { petName: 'Luna', queuePos: 2, waitMinutes: 20 },
+    ],
     refused: [
       { appointment: { petName: 'Mimi' }, code: 'documents_pending' },
       { appointment: { petName: 'Fritz' }, code: 'too_early' },
@@ -103,7 +122,13 @@ test("a display's token reads the name, zone and secret alone, until it is revok
   const display = httpClient(world.url, token);
   const other = await world.practice();
   const shown = await display.attempt(getDisplayedPractice, {});
-  expect(Object.keys(shown.body).sort()).toEqual(['checkinSecret', 'id', 'name', 'offsets', 'timezone']);
+  expect(Object.keys(shown.body).sort()).toEqual([
+    'checkinSecret',
+    'id',
+    'name',
+    'offsets',
+    'timezone',
+  ]);
   expect(shown.headers['cache-control']).toBe('no-store');
   for (const path of ['/board', '/pets', '/me', '/displays']) {
     expect((await display.send('GET', path)).status).toBe(403);

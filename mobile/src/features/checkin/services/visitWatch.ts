@@ -113,7 +113,9 @@ function startWatching(): () => void {
   function update(): void {
     const { data, dataUpdatedAt } = read.getCurrentResult();
     // The copy stored on the device may hold a call that ended hours ago.
-    const trusted = (data?.items ?? []).filter(({ id }) => dataUpdatedAt >= startedAt || pushed.has(id));
+    const trusted = (data?.items ?? []).filter(
+      ({ id }) => dataUpdatedAt >= startedAt || pushed.has(id),
+    );
     takeIn(trusted.filter((visit) => isInProgress(visit, now())).map(withPushedCall));
   }
 
