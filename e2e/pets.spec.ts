@@ -38,11 +38,13 @@ test('an owner edits a pet, is warned of losing input, and deletes it once no vi
   await button(page, /^Bruno Dog/).click();
   await button(page, 'Edit').click();
   await field(page, 'Breed').fill('Beagle');
+  await page.getByRole('switch', { name: 'Neutered' }).check();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(page).toHaveURL(`/pet/${visit.petId}`);
   await expect(seen(page, 'Dog · Beagle')).toBeVisible();
+  expect((await owner.call(listPets, { query: {} })).items).toMatchObject([{ neutered: true }]);
   await expectAccessible(page);
 
   await button(page, 'Edit').click();

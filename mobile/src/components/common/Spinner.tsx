@@ -7,5 +7,5 @@ import { SpinnerBase } from './gluestack';
 
 export function Spinner({ color = 'deepBlue' }: { color?: Hue }): ReactElement {
   const { t } = useTranslation();
-  return <SpinnerBase aria-label={t('common.loading')} color={palette[color]} tabIndex={-1} />;
+  return <SpinnerBase aria-label={t('common.loading')} color={palette[color]} />;
 }

@@ -24,7 +24,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
       aria-label={label}
       value={value}
       onValueChange={onChange}
-      isDisabled={disabled}
+      disabled={disabled}
       trackColor={TRACK}
       thumbColor={palette.white}
       activeThumbColor={palette.white}

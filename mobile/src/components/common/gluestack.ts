@@ -1,8 +1,9 @@
-// Gluestack's index and default config weigh three times what these deep imports do.
+// Gluestack's index and default config weigh three times what these deep imports do, and the
+// wrappers around its styled roots would bring all of react-aria.
 import { StyledProvider } from '@gluestack-style/react';
-import { Pressable } from '@gluestack-ui/themed/build/components/Pressable';
-import { Spinner } from '@gluestack-ui/themed/build/components/Spinner';
-import { Switch } from '@gluestack-ui/themed/build/components/Switch';
+import Pressable from '@gluestack-ui/themed/build/components/Pressable/styled-components/Root';
+import { Root as Spinner } from '@gluestack-ui/themed/build/components/Spinner/styled-components';
+import { Root as Switch } from '@gluestack-ui/themed/build/components/Switch/styled-components';
 import type { ComponentType, ReactNode } from 'react';
 import type { ActivityIndicatorProps, PressableProps, SwitchProps } from 'react-native';
 
@@ -60,5 +61,5 @@ export const ThemeProvider = StyledProvider as unknown as ComponentType<{
 export const ButtonFrame = Pressable as unknown as ComponentType<ButtonFrameProps>;
 export const SpinnerBase = Spinner as unknown as ComponentType<ActivityIndicatorProps>;
 export const SwitchBase = Switch as unknown as ComponentType<
-  SwitchProps & { isDisabled?: boolean; activeThumbColor?: string }
+  SwitchProps & { activeThumbColor?: string }
 >;
