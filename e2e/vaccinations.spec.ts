@@ -1,5 +1,6 @@
 import { getCertificate } from '@vetpractice/contract/vaccinations';
 
+import { publishSlot } from '../server/test/fixtures/booking';
 import { vaccinatedDog } from '../server/test/fixtures/vaccinations';
 import { button, DESK, expect, expectAccessible, field, goOffline, seen, test } from './support';
 import { printedSheets, readQr } from './support/pdf';
@@ -52,12 +53,18 @@ test('Acceptance check 12: a vaccination valid for 20 more days is Due soon, wit
   await expect(seen(desk, 'Voided entries (3)')).toBeVisible();
   await expect(seen(page, 'A124')).toBeVisible();
 
+  await publishSlot(practice);
   await button(page, 'Book vaccination for Bruno').click();
-  await expect(page).toHaveURL(new RegExp(`/book\\?petId=${pet.id}&reason=Vaccination`));
+  await button(page, /Earliest free time/).click();
+  await button(page, 'Confirm booking').click();
+  await expect(page).toHaveURL(/\/appointment\//);
+  await page.goto('/pets');
+  await expect(seen(page, 'Vaccination booked')).toBeVisible();
 
   await button(desk, 'Mark as deceased').click();
   await button(desk.getByRole('dialog'), 'Mark as deceased').click();
   await expect(seen(desk, 'This animal has died')).toBeVisible();
+  await expect(seen(page, 'Vaccination booked')).toBeHidden();
 });
 
 test('the PDF keeps names and dates over several pages, and its QR opens the public page', async ({
@@ -86,7 +93,7 @@ test('the PDF keeps names and dates over several pages, and its QR opens the pub
     '1 Mar 2026',
     '040098100123456',
     'Expired',
-    'travel before 22 Mar 2026',
+    'counts only from 22 Mar 2026',
   ];
   for (const fact of facts) await expect(seen(page, fact)).toBeVisible();
   const { verifyUrl } = await owner.call(getCertificate, { params: { id: pet.id } });

@@ -39,7 +39,7 @@ tbody small { display: block; }
 .current td.validUntil { font-weight: 700; }
 tr .status { padding-right: 0; text-align: right; }
 .pill { display: inline-flex; align-items: center; gap: .3rem; padding: .1rem .6rem .1rem .35rem; border-radius: 1rem; font-size: .9rem; font-weight: 700; }
-.travel td { padding-top: 0; color: #854f0b; font-size: .9rem; }
+.travel td { padding-top: 0; color: #404040; font-size: .9rem; }
 .history { color: #404040; }
 .history tbody th { font-weight: 400; }
 footer { margin-top: 1rem; break-inside: avoid; }`;

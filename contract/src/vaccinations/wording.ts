@@ -31,8 +31,8 @@ const en = {
   status: { valid: 'Valid', due_soon: 'Due soon', expired: 'Expired' },
   standing: {
     valid: 'All recorded vaccinations are valid',
-    due_soon: 'Still valid, with a booster to come within 30 days',
-    expired: 'Not every vaccination is still valid',
+    due_soon: 'Still valid, but a booster is due within 30 days',
+    expired: 'At least one vaccination has expired',
     none: 'No vaccinations recorded',
     deceased: 'This animal has died',
   },
@@ -47,7 +47,7 @@ const en = {
     vetName: 'Vet',
     status: 'Status',
   },
-  travelFrom: 'Does not count for travel before {{date}}',
+  travelFrom: 'For travel, this dose counts only from {{date}}',
   notPassport:
     'This certificate lists what the practice has recorded. It does not replace a pet passport or an equine passport.',
   verify: {
@@ -93,7 +93,7 @@ const de: typeof en = {
   standing: {
     valid: 'Alle eingetragenen Impfungen sind gültig',
     due_soon: 'Noch gültig, eine Auffrischung steht binnen 30 Tagen an',
-    expired: 'Nicht alle Impfungen sind noch gültig',
+    expired: 'Mindestens eine Impfung ist abgelaufen',
     none: 'Keine Impfungen eingetragen',
     deceased: 'Dieses Tier ist verstorben',
   },
@@ -108,7 +108,7 @@ const de: typeof en = {
     vetName: 'Tierarzt/-ärztin',
     status: 'Status',
   },
-  travelFrom: 'Zählt für Reisen nicht vor dem {{date}}',
+  travelFrom: 'Für Reisen zählt diese Impfung erst ab dem {{date}}',
   notPassport:
     'Diese Bescheinigung gibt die Einträge der Praxis wieder. Sie ersetzt weder den Heimtierausweis noch den Equidenpass.',
   verify: {

@@ -42,8 +42,8 @@ export function DoseCard({ dose, onMistake }: DoseCardProps): ReactElement {
       </Column>
       {travelFrom && (
         <Inline wrap={false}>
-          <Icon name="airplane-outline" size={16} color="attention" />
-          <Text variant="secondary" color="attention">
+          <Icon name="airplane-outline" size={16} color="charcoal" />
+          <Text variant="secondary" color="charcoal">
             {t('vaccinations.certificate.travelFrom', { date: format.date(travelFrom) })}
           </Text>
         </Inline>
