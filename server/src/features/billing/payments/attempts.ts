@@ -5,7 +5,7 @@ import { transact, type Context } from '../../../platform/context';
 import { onlyRow } from '../../../platform/database/results';
 import { changeInvoice, publishInvoice } from '../changeInvoice';
 import { lockInvoice, todayAt } from '../findInvoice';
-import type { Money } from '../providers/provider';
+import type { Money, ProviderName } from '../providers/provider';
 import { paymentAttempts, type AttemptRow, type InvoiceRow } from '../tables';
 
 export function isLive({ state }: AttemptRow): boolean {
@@ -110,4 +110,17 @@ export function receiveMoney(
     paymentRef,
     problem: problemWith(current, invoice, money),
   }));
+}
+
+export async function hasLiveAttempts(
+  { db }: Context,
+  practiceId: string,
+  provider: ProviderName,
+): Promise<boolean> {
+  const live = and(
+    eq(paymentAttempts.practiceId, practiceId),
+    eq(paymentAttempts.provider, provider),
+    inArray(paymentAttempts.state, ['open', 'capturing']),
+  );
+  return (await db.$count(paymentAttempts, live)) > 0;
 }
