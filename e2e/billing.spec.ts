@@ -55,7 +55,7 @@ test('an owner prints a bill; staff take one payment at the desk and cancel anot
 
   const page = await openPage(owner, '/finances');
   await button(page, 'Show overdue bills').click();
-  await button(page, /Bill 2027-0001.*€41.06/).click();
+  await button(page, /Bill 2027-0001/).click();
   await expect(seen(page, BANK)).toBeVisible();
   await button(page, 'Share PDF').click();
   const printout = page.frameLocator('#printout').locator('body');

@@ -17,9 +17,9 @@ export const BillCard = memo(function BillCard({ invoice, forStaff }: BillCardPr
   const { t } = useTranslation();
   const format = useFormat();
   const { id, state } = invoice;
+  const about = [forStaff ? invoice.number : invoice.issuer.name, invoice.petName];
   const summary = [
-    forStaff ? invoice.number : invoice.issuer.name,
-    invoice.petName,
+    about.filter(Boolean).join(' · '),
     isUnpaid(state) && t('billing.due', { date: format.date(invoice.dueAt) }),
   ];
   return (
@@ -27,7 +27,7 @@ export const BillCard = memo(function BillCard({ invoice, forStaff }: BillCardPr
       overline={format.date(invoice.issuedOn ?? invoice.serviceOn)}
       status={billStatus(state)}
       title={forStaff ? invoice.recipient.name : billTitle(invoice)}
-      summary={summary.filter(Boolean).join(' · ')}
+      summary={summary.filter(Boolean).join('\n')}
       trailing={<Text variant="cardTitle">{format.money(invoice.totalCents)}</Text>}
       onPress={() => router.push(forStaff ? `/staff/invoice/${id}` : `/invoice/${id}`)}
     />

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DetailRow, FigurePanel, Row, RowGroup, StatusPill, Text } from '@/components/common';
-import { Split } from '@/components/layout';
+import { Inline, Split } from '@/components/layout';
 import { useFormat } from '@/hooks';
 
 import { billFacts, billStatus, counterpartText, vatFacts } from '../services/billWording';
@@ -25,7 +25,7 @@ export function BillDetails({ invoice, onCounterpart, children }: BillDetailsPro
   const side = (
     <>
       <FigurePanel label={t('billing.total')} figure={money(invoice.totalCents)}>
-        <StatusPill {...billStatus(invoice.state)} />
+        <Inline justify="center"><StatusPill {...billStatus(invoice.state)} /></Inline>
       </FigurePanel>
       {counterpart && (
         <RowGroup>

@@ -32,7 +32,7 @@ export function DraftActions({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <>
       {!(issuer.address && issuer.taxNumber && recipient.address) && (
-        <Callout tone="attention" message={t('billing.staff.incomplete')} />
+        <Callout tone="attention" icon="alert-circle" message={t('billing.staff.incomplete')} />
       )}
       <Button label={t('billing.staff.send')} busy={send.busy} onPress={() => void askToSend()} />
       <Cells>
