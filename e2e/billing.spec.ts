@@ -5,7 +5,11 @@ import { button, DESK, expect, expectAccessible, field, seen, test } from './sup
 
 const BANK = 'IBAN DE02 1203 0000 0000 2020 51';
 
-test('Acceptance check 9: a bill of 2 × 10.00 at 19% shows 23.80, fails once and is then paid', async ({ practice, owner, openPage }) => {
+test('Acceptance check 9: a bill of 2 × 10.00 at 19% shows 23.80, fails once and is then paid', async ({
+  practice,
+  owner,
+  openPage,
+}) => {
   const home = await openPage(owner);
   const desk = await openPage(practice.manager, '/staff/billing', DESK);
   await button(desk, 'New bill').click();
@@ -46,7 +50,11 @@ test('Acceptance check 9: a bill of 2 × 10.00 at 19% shows 23.80, fails once an
   await expectAccessible(home);
 });
 
-test('an owner prints a bill; staff take one payment at the desk and cancel another bill', async ({ practice, owner, openPage }) => {
+test('an owner prints a bill; staff take one payment at the desk and cancel another bill', async ({
+  practice,
+  owner,
+  openPage,
+}) => {
   const body = { bankDetails: BANK, taxNumber: '12/345/67890' };
   await practice.manager.call(updatePractice, { params: { id: practice.id }, body });
   const lines = [{ ...CONSULTATION, text: 'Drops <Łatka> & Co', qty: 2.3, unitCents: 1500 }];
@@ -59,7 +67,15 @@ test('an owner prints a bill; staff take one payment at the desk and cancel anot
   await expect(seen(page, BANK)).toBeVisible();
   await button(page, 'Share PDF').click();
   const printout = page.frameLocator('#printout').locator('body');
-  for (const text of ['Invoice 2027-0001', lines[0].text, '€34.50', '€6.56', '€41.06', BANK, body.taxNumber]) {
+  for (const text of [
+    'Invoice 2027-0001',
+    lines[0].text,
+    '€34.50',
+    '€6.56',
+    '€41.06',
+    BANK,
+    body.taxNumber,
+  ]) {
     await expect(printout).toContainText(text);
   }
 

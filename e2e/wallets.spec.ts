@@ -20,11 +20,24 @@ function installWallets() {
   };
   const client = {
     isReadyToPay: async () => ({ result: true }),
-    loadPaymentData: async ({ transactionInfo }) => ({ paymentMethodData: transactionInfo.totalPrice }),
+    loadPaymentData: async ({ transactionInfo }) => ({
+      paymentMethodData: transactionInfo.totalPrice,
+    }),
     createButton: ({ onClick }) =>
-      Object.assign(document.createElement('button'), { textContent: 'Google Pay', onclick: onClick }),
+      Object.assign(document.createElement('button'), {
+        textContent: 'Google Pay',
+        onclick: onClick,
+      }),
   };
-  window.google = { payments: { api: { PaymentsClient: function () { return client; } } } };
+  window.google = {
+    payments: {
+      api: {
+        PaymentsClient: function () {
+          return client;
+        },
+      },
+    },
+  };
   window.ApplePaySession = function (_version, { total }) {
     this.begin = () => this.onvalidatemerchant({ validationURL: 'checked' });
     this.completeMerchantValidation = (session) =>
@@ -34,21 +47,37 @@ function installWallets() {
   window.ApplePaySession.canMakePayments = () => true;
 }
 
-for (const [method, name] of [['apple_pay', 'Apple Pay'], ['google_pay', 'Google Pay']]) {
-  test(`${name} pays through PayPal's script on the wallet page`, async ({ world, practice, owner, openPage }) => {
+for (const [method, name] of [
+  ['apple_pay', 'Apple Pay'],
+  ['google_pay', 'Google Pay'],
+]) {
+  test(`${name} pays through PayPal's script on the wallet page`, async ({
+    world,
+    practice,
+    owner,
+    openPage,
+  }) => {
     const paypal = await startPayPalMock();
-    await world.sql('insert into payment_accounts (practice_id, paypal) values ($1, $2::text::jsonb)', [practice.id, JSON.stringify(paypal.account)]);
+    await world.sql(
+      'insert into payment_accounts (practice_id, paypal) values ($1, $2::text::jsonb)',
+      [practice.id, JSON.stringify(paypal.account)],
+    );
     const bill = await sendBill(practice, owner);
     const page = await openPage(null, '/api/health');
     let script = '';
-    await page.route(`${paypal.url}/**`, (route) => route.fulfill({ contentType: 'text/javascript', body: script }));
+    await page.route(`${paypal.url}/**`, (route) =>
+      route.fulfill({ contentType: 'text/javascript', body: script }),
+    );
     const amountsShown = [];
     await page.exposeFunction('approveOrder', (id, amount) => {
       amountsShown.push(amount);
       paypal.approve(paypal.orders.find((order) => order.id === id));
     });
 
-    const { url } = await owner.call(payInvoice, { params: bill.params, body: { method, returnTo: 'web' } });
+    const { url } = await owner.call(payInvoice, {
+      params: bill.params,
+      body: { method, returnTo: 'web' },
+    });
     await page.goto(url);
     await expect(seen(page, "This way to pay isn't available here")).toBeVisible();
 

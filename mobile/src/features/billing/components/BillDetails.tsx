@@ -25,7 +25,9 @@ export function BillDetails({ invoice, onCounterpart, children }: BillDetailsPro
   const side = (
     <>
       <FigurePanel label={t('billing.total')} figure={money(invoice.totalCents)}>
-        <Inline justify="center"><StatusPill {...billStatus(invoice.state)} /></Inline>
+        <Inline justify="center">
+          <StatusPill {...billStatus(invoice.state)} />
+        </Inline>
       </FigurePanel>
       {counterpart && (
         <RowGroup>

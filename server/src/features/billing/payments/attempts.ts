@@ -91,7 +91,11 @@ export function failAttempt(context: Context, attempt: AttemptRow): Promise<Atte
   return moveAttempt(context, attempt, () => ({ state: 'failed' }));
 }
 
-function problemWith(attempt: AttemptRow, invoice: InvoiceRow, money: Money): AttemptRow['problem'] {
+function problemWith(
+  attempt: AttemptRow,
+  invoice: InvoiceRow,
+  money: Money,
+): AttemptRow['problem'] {
   if (invoice.state === 'paid') return 'paid_twice';
   if (invoice.state === 'cancelled') return 'bill_cancelled';
   return isRightAmount(attempt, money) ? null : 'wrong_amount';
