@@ -90,8 +90,7 @@ export const records: typeof english = {
   },
   errors: {
     file_too_large: 'Diese Datei ist größer als 200 MB',
-    file_type_unsupported: 'Nur JPEG-, PNG-, PDF- und MP4-Dateien sind möglich',
-    file_is_dicom: 'Das ist eine DICOM-Datei. Exportieren Sie sie als JPEG und laden Sie das hoch.',
+    file_type_unsupported: 'Nur JPEG-, PNG-, PDF- und MP4-Dateien sind möglich. Exportieren Sie DICOM als JPEG.',
     file_unavailable: 'Die hochgeladene Datei ist nicht mehr verfügbar. Wählen Sie sie erneut.',
     image_too_large: 'Dieses Bild hat mehr als 100 Megapixel',
     image_unreadable: 'Dieses Bild ist beschädigt',

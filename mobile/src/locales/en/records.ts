@@ -88,8 +88,7 @@ export const records = {
   },
   errors: {
     file_too_large: 'This file is larger than 200 MB',
-    file_type_unsupported: 'Only JPEG, PNG, PDF and MP4 files are accepted',
-    file_is_dicom: 'This is a DICOM file. Export it as JPEG and upload that.',
+    file_type_unsupported: 'Only JPEG, PNG, PDF and MP4 files are accepted. Export DICOM as JPEG.',
     file_unavailable: 'The upload is no longer available. Choose the file again.',
     image_too_large: 'This image has more than 100 megapixels',
     image_unreadable: 'This image is damaged',

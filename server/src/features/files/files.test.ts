@@ -62,7 +62,7 @@ test('a refused upload names its reason and leaves nothing', async () => {
     [Buffer.from('<html>'), 415, 'file_type_unsupported'],
     [Buffer.alloc(0), 415, 'file_type_unsupported'],
     [mediaHeader('heic'), 415, 'file_type_unsupported'],
-    [Buffer.from(`${'\0'.repeat(128)}DICM${'\0'.repeat(400)}`), 415, 'file_is_dicom'],
+    [Buffer.from(`${'\0'.repeat(128)}DICM${'\0'.repeat(400)}`), 415, 'file_type_unsupported'],
     [Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]), 415, 'image_unreadable'],
     [huge, 413, 'image_too_large'],
   ] as const) {

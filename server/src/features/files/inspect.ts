@@ -20,12 +20,9 @@ export async function openImage(file: string): Promise<Sharp> {
 /** The type by the file's bytes. Refuses what the app could not show. */
 export async function inspectFile(file: string): Promise<FileType> {
   const found = (await fileTypeFromFile(file).catch(() => undefined))?.mime;
-  if (found === 'application/dicom') {
-    throw new Refusal(415, 'file_is_dicom', 'Export the DICOM image as JPEG and upload that');
-  }
   const { data: type } = fileTypeSchema.safeParse(found);
   if (!type) {
-    throw new Refusal(415, 'file_type_unsupported', 'Only JPEG, PNG, PDF and MP4 are accepted');
+    throw new Refusal(415, 'file_type_unsupported', 'Send JPEG (also for DICOM), PNG, PDF or MP4');
   }
   if (type.startsWith('image/')) {
     const header = await (await openImage(file)).metadata().catch(() => undefined);
