@@ -2,6 +2,7 @@ import { updatePractice } from '@vetpractice/contract/practice';
 
 import { CONSULTATION, sendBill } from '../server/test/fixtures/billing';
 import { button, DESK, expect, expectAccessible, field, seen, test } from './support';
+import { printedSheets } from './support/pdf';
 
 const BANK = 'IBAN DE02 1203 0000 0000 2020 51';
 
@@ -66,7 +67,7 @@ test('an owner prints a bill; staff take one payment at the desk and cancel anot
   await button(page, /Bill 2027-0001/).click();
   await expect(seen(page, BANK)).toBeVisible();
   await button(page, 'Share PDF').click();
-  const printout = page.frameLocator('#printout').locator('body');
+  const { sheets } = await printedSheets(page);
   for (const text of [
     'Invoice 2027-0001',
     lines[0].text,
@@ -76,7 +77,7 @@ test('an owner prints a bill; staff take one payment at the desk and cancel anot
     BANK,
     body.taxNumber,
   ]) {
-    await expect(printout).toContainText(text);
+    expect(sheets[0].text).toContain(text);
   }
 
   const desk = await openPage(practice.manager, `/staff/invoice/${bill.id}`);
