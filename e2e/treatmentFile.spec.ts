@@ -53,7 +53,9 @@ test('Acceptance check 10: offline, a viewed X-ray shows with its stamp and book
   const xray = page.getByRole('img', { name: 'Left hip' });
   await button(page, /Left hip/).click();
   await expect(seen(page, 'Saved on this device')).toBeVisible();
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Blood count');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Blood count');
 
   await goOffline(page);
   await page.reload();
@@ -108,7 +110,10 @@ test('staff file a report and a medication; the owner reads them until one is wi
   await expectAccessible(phone);
 
   const copies = () =>
-    phone.evaluate(async (name) => (await (await caches.open(name)).keys()).length, `user/${owner.id}`);
+    phone.evaluate(
+      async (name) => (await (await caches.open(name)).keys()).length,
+      `user/${owner.id}`,
+    );
   expect(await copies()).toBe(1);
   await button(desk, /Blood count/).click();
   await button(desk, 'Withdraw from this file').click();

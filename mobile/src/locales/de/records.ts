@@ -90,7 +90,8 @@ export const records: typeof english = {
   },
   errors: {
     file_too_large: 'Diese Datei ist größer als 200 MB',
-    file_type_unsupported: 'Nur JPEG-, PNG-, PDF- und MP4-Dateien sind möglich. Exportieren Sie DICOM als JPEG.',
+    file_type_unsupported:
+      'Nur JPEG-, PNG-, PDF- und MP4-Dateien sind möglich. Exportieren Sie DICOM als JPEG.',
     file_unavailable: 'Die hochgeladene Datei ist nicht mehr verfügbar. Wählen Sie sie erneut.',
     image_too_large: 'Dieses Bild hat mehr als 100 Megapixel',
     image_unreadable: 'Dieses Bild ist beschädigt',

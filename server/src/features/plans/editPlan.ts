@@ -41,7 +41,8 @@ export function addPlanItem(
 ): Promise<PlanItem> {
   return transact(outer, async (context) => {
     const pet = await findPatient(context, params.id);
-    if (pet.deceasedOn) throw conflict('plan_pet_deceased', 'Nothing is planned for a deceased pet');
+    if (pet.deceasedOn)
+      throw conflict('plan_pet_deceased', 'Nothing is planned for a deceased pet');
     const values = { ...body, petId: pet.id };
     const { id } = onlyRow(await context.db.insert(planItems).values(values).returning());
     return announceItem(context, pet, id);

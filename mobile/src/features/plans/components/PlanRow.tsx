@@ -26,7 +26,11 @@ interface PlanRowProps {
   onOpen?: (item: PlanItem) => void;
 }
 
-export const PlanRow = memo(function PlanRow({ item, withPet, onOpen }: PlanRowProps): ReactElement {
+export const PlanRow = memo(function PlanRow({
+  item,
+  withPet,
+  onOpen,
+}: PlanRowProps): ReactElement {
   const { t } = useTranslation();
   const { text, overdue } = useDueText(item);
   const mayFinish = useMode() === 'staff' || ownerMayFinish(item);

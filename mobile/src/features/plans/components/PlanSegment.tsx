@@ -66,7 +66,9 @@ export function PlanSegment({ pet, header }: { pet: Pet; header?: ReactNode }): 
               variant="secondary"
               icon="add"
               label={t('plans.add')}
-              onPress={() => router.push({ pathname: '/staff/plan/new', params: { petId: pet.id } })}
+              onPress={() =>
+                router.push({ pathname: '/staff/plan/new', params: { petId: pet.id } })
+              }
             />
           )}
         </>

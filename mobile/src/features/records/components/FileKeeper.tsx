@@ -28,7 +28,9 @@ export function FileKeeper(): ReactNode {
 
   useEffect(() => {
     if (!pets || !isSuccess || isFetching) return;
-    const wanted = pets.flatMap(({ id, photoUrl }) => (photoUrl ? [id, photoCopyName(photoUrl)] : id));
+    const wanted = pets.flatMap(({ id, photoUrl }) =>
+      photoUrl ? [id, photoCopyName(photoUrl)] : id,
+    );
     dropCopies((name) => !wanted.some((start) => name.startsWith(start)));
   }, [pets, isSuccess, isFetching]);
 

@@ -49,7 +49,10 @@ export function Medications({ pet, query }: { pet: Pet; query: Pages<Medication>
   };
 
   return (
-    <Section title={t('records.medications.title')} action={useMode() === 'staff' ? add : undefined}>
+    <Section
+      title={t('records.medications.title')}
+      action={useMode() === 'staff' ? add : undefined}
+    >
       {query.isPending && <Spinner />}
       {!query.data && query.isError && (
         <Callout

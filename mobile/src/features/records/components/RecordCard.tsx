@@ -29,7 +29,9 @@ export const RecordCard = memo(function RecordCard({
       status={{ label: t(`records.types.${type}`), tone: 'info', icon: RECORD_ICONS[type] }}
       title={record.title}
       summary={record.summary?.replace(/\s+/g, ' ')}
-      trailing={<Icon name={record.fileUrl ? 'attach' : 'chevron-forward'} size={18} color="grey" />}
+      trailing={
+        <Icon name={record.fileUrl ? 'attach' : 'chevron-forward'} size={18} color="grey" />
+      }
       onPress={() => router.push({ pathname: '/record/[id]', params: { id } })}
     />
   );

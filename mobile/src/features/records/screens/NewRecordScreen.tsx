@@ -30,7 +30,10 @@ export function NewRecordScreen(): ReactElement {
 
   const types = RECORD_TYPES.map((value) => ({ value, label: t(`records.types.${value}`) }));
   return (
-    <FormPage title={t('records.add')} footer={<SubmitButton form={form} label={t('common.save')} />}>
+    <FormPage
+      title={t('records.add')}
+      footer={<SubmitButton form={form} label={t('common.save')} />}
+    >
       <PatientLine petId={petId} />
       <form.AppField name="type">
         {(field) => <field.ChoiceField chips label={t('records.fields.type')} options={types} />}
@@ -41,7 +44,9 @@ export function NewRecordScreen(): ReactElement {
       <form.AppField name="date">
         {(field) => <field.DateField label={t('records.fields.date')} />}
       </form.AppField>
-      <form.AppField name="fileUrl">{() => <FileField label={t('records.fields.file')} />}</form.AppField>
+      <form.AppField name="fileUrl">
+        {() => <FileField label={t('records.fields.file')} />}
+      </form.AppField>
       <form.AppField name="text">
         {(field) => (
           <field.TextField

@@ -65,10 +65,16 @@ export function RecordScreen(): ReactElement {
       scroll={false}
       footer={
         isStaff &&
-        !record.withdrawnAt && <WithdrawButton endpoint={withdrawRecord} id={id} name={record.title} />
+        !record.withdrawnAt && (
+          <WithdrawButton endpoint={withdrawRecord} id={id} name={record.title} />
+        )
       }
     >
-      <ScrollView tabIndex={0} style={file && styles.aboveViewer} contentContainerStyle={styles.facts}>
+      <ScrollView
+        tabIndex={0}
+        style={file && styles.aboveViewer}
+        contentContainerStyle={styles.facts}
+      >
         <RecordFacts record={record} />
         <Freshness stamped query={query} />
       </ScrollView>

@@ -1,10 +1,11 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { WaitView } from '@/components/common';
 import { palette, space } from '@/constants';
+import { useStableCallback } from '@/hooks';
 
 import type { ViewerProps } from './viewer';
 import { ZoomButtons } from './ZoomButtons';
@@ -82,17 +83,20 @@ export function PdfViewer({ uri, label, onError }: ViewerProps): ReactElement {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
   const [frameWidth, setFrameWidth] = useState(0);
   const [zoom, setZoom] = useState(1);
-  const fail = useEffectEvent(onError);
+  const fail = useStableCallback(onError);
 
   useEffect(() => {
     const opening = openPdf(uri);
     opening.then(setPdf, () => fail());
     return () => void Promise.allSettled([opening.then((opened) => opened.destroy())]);
-  }, [uri]);
+  }, [uri, fail]);
 
   const width = (frameWidth - 2 * space.sm) * zoom;
   return (
-    <View style={styles.desk} onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+    <View
+      style={styles.desk}
+      onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
+    >
       {pdf && width > 0 ? (
         <div role="region" aria-label={label} tabIndex={0} style={SCROLLER}>
           {Array.from({ length: pdf.numPages }, (_, index) => (

@@ -10,7 +10,9 @@ import type { ViewerProps } from './viewer';
 export function VideoViewer({ uri, label, onError }: ViewerProps): ReactElement {
   const player = useVideoPlayer(uri);
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
-  return <VideoView nativeControls playsInline aria-label={label} player={player} style={styles.video} />;
+  return (
+    <VideoView nativeControls playsInline aria-label={label} player={player} style={styles.video} />
+  );
 }
 
 const styles = StyleSheet.create({
