@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 
 /** Query parameters and the database's own wording can quote what users typed, so neither is logged. */
 function describeError(error: Error & { code?: unknown }): object {
@@ -12,9 +12,12 @@ function describeError(error: Error & { code?: unknown }): object {
 }
 
 export function createLog(level: string): Logger {
-  return pino({
-    level,
-    serializers: { err: describeError },
-    timestamp: pino.stdTimeFunctions.isoTime,
-  });
+  return pino(
+    {
+      level,
+      serializers: { err: describeError },
+      timestamp: pino.stdTimeFunctions.isoTime,
+    },
+    destination({ sync: false }),
+  );
 }

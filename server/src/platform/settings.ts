@@ -59,7 +59,7 @@ const environmentSchema = z.object({
     .toLowerCase()
     .pipe(z.enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info'))
     .default('info'),
-  BACKUPS_KEPT: wholeNumber(0, 365).default(7),
+  BACKUPS_KEPT: wholeNumber(1, 365).default(7),
 });
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {

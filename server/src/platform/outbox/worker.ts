@@ -1,5 +1,5 @@
 import { addMs, MINUTE_MS } from '@vetpractice/contract/time';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, notInArray, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import type { Job } from './jobs';
@@ -20,14 +20,14 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-function lease({ db, clock }: Context, kinds: string[], count: number): Promise<Row[]> {
+function lease({ db, clock }: Context, kinds: string[], busyIds: string[]): Promise<Row[]> {
   const now = clock.now();
   const due = db
     .select({ id: outbox.id })
     .from(outbox)
-    .where(and(lte(outbox.runAt, now), inArray(outbox.kind, kinds)))
+    .where(and(lte(outbox.runAt, now), inArray(outbox.kind, kinds), notInArray(outbox.id, busyIds)))
     .orderBy(outbox.runAt, outbox.position)
-    .limit(count)
+    .limit(AT_ONCE - busyIds.length)
     .for('update', { skipLocked: true });
   return db
     .update(outbox)
@@ -63,25 +63,25 @@ export async function startWorker(context: Context, jobs: Job[]): Promise<Worker
     .map(({ kind }) => ({ kind, recurring: kind, payload: {}, runAt }));
   await context.db.insert(outbox).values(recurring).onConflictDoNothing();
 
-  const running = new Set<Promise<void>>();
+  const running = new Map<string, Promise<void>>();
   const report = (err: unknown): void => context.log.error({ err }, 'outbox unavailable');
   let filling = Promise.resolve();
   let stopped = false;
 
   async function takeDue(): Promise<void> {
     if (stopped || running.size >= AT_ONCE) return;
-    const rows = await lease(context, [...jobsByKind.keys()], AT_ONCE - running.size);
+    const rows = await lease(context, [...jobsByKind.keys()], [...running.keys()]);
     for (const row of rows.sort((a, b) => a.position - b.position)) {
       const job = jobsByKind.get(row.kind);
       if (!job) continue;
       const work = perform(context, job, row)
         .catch(report)
         .finally(() => {
-          running.delete(work);
+          running.delete(row.id);
           // The embedded database never waits for I/O, so let requests in between jobs.
           setImmediate(fill);
         });
-      running.add(work);
+      running.set(row.id, work);
     }
   }
 
@@ -95,7 +95,7 @@ export async function startWorker(context: Context, jobs: Job[]): Promise<Worker
   return {
     async drain() {
       do {
-        await Promise.all(running);
+        await Promise.all(running.values());
         await fill();
       } while (running.size > 0);
     },
@@ -103,7 +103,7 @@ export async function startWorker(context: Context, jobs: Job[]): Promise<Worker
       stopped = true;
       clearTimeout(timer);
       await filling;
-      await Promise.all(running);
+      await Promise.all(running.values());
     },
   };
 }

@@ -1,0 +1,106 @@
+import { constants, createReadStream } from 'node:fs';
+import { copyFile, open } from 'node:fs/promises';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { Context } from '../platform/context';
+import { migrate } from '../platform/database/migrate';
+import type { Db } from '../platform/database/types';
+import { SetupError } from '../platform/refusal';
+import { filesDir } from '../platform/settings';
+import {
+  fileCounter,
+  holdsPractice,
+  ROWS_A_BATCH,
+  tableEntry,
+  tableNames,
+  type Progress,
+} from './archive';
+import type { Unpacked } from './unpack';
+
+/** Rows arrive table by table, so the keys between tables are checked once all are in. */
+async function withoutForeignKeys(db: Db, load: () => Promise<void>): Promise<void> {
+  const { rows: keys } = await db.execute<{ drop: string; add: string }>(sql`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`);
+  for (const key of keys) await db.execute(sql.raw(key.drop));
+  await load();
+  for (const key of keys) await db.execute(sql.raw(key.add));
+}
+
+async function loadTable(db: Db, table: string, file: string): Promise<number> {
+  const { rows: columns } = await db.execute<{ name: string; sequence: string | null }>(sql`
+    select column_name as name, pg_get_serial_sequence(quote_ident(table_name), column_name) as sequence
+    from information_schema.columns
+    where table_schema = current_schema() and table_name = ${table} and is_generated = 'NEVER'`);
+  const target = sql.identifier(table);
+  const names = sql.join(
+    columns.map(({ name }) => sql.identifier(name)),
+    sql`, `,
+  );
+  const insert = (lines: string[]): SQL => sql`
+    insert into ${target} (${names}) overriding system value
+    select ${names} from json_populate_recordset(null::${target}, ${`[${lines.join(',')}]`}::text::json)`;
+
+  let count = 0;
+  const batch: string[] = [];
+  for await (const line of createInterface({ input: createReadStream(file) })) {
+    count += 1;
+    if (batch.push(line) === ROWS_A_BATCH) await db.execute(insert(batch.splice(0)));
+  }
+  await db.execute(insert(batch));
+  for (const { name, sequence } of columns.filter((column) => column.sequence)) {
+    await db.execute(
+      sql`select setval(${sequence}::text::regclass, max(${sql.identifier(name)})) from ${target}`,
+    );
+  }
+  return count;
+}
+
+async function copyToDisk(from: string, to: string): Promise<void> {
+  await copyFile(from, to, constants.COPYFILE_FICLONE);
+  const copy = await open(to, 'r+');
+  await copy.sync().finally(() => copy.close());
+}
+
+/** The rows commit last, so a restore that is cut short can simply be run again. */
+export async function restoreBackup(
+  context: Context,
+  { folder, manifest, files }: Unpacked,
+  progress: Progress,
+): Promise<void> {
+  await context.db.transaction(async (db) => {
+    if (await holdsPractice(db)) {
+      throw new SetupError('This database already holds a practice: restore into an empty one.');
+    }
+    // The archive may be from an earlier release, and its rows need that release's tables.
+    await migrate(db);
+    for (const table of [...(await tableNames(db)), 'schema_migrations']) {
+      await db.execute(sql`drop table ${sql.identifier(table)} cascade`);
+    }
+    await migrate(db, manifest.schemaVersion);
+
+    await withoutForeignKeys(db, async () => {
+      for (const [table, expected] of Object.entries(manifest.rowCounts)) {
+        const count = await loadTable(db, table, path.join(folder, tableEntry(table)));
+        if (count !== expected)
+          throw new SetupError('The archive is damaged; nothing was changed.');
+        progress(`${table}: ${count} rows`);
+      }
+    });
+    await migrate(db);
+
+    const countFile = fileCounter(files.length, progress);
+    for (const name of files) {
+      await copyToDisk(
+        path.join(folder, 'files', name),
+        path.join(filesDir(context.settings), name),
+      );
+      countFile();
+    }
+  });
+  await context.db.execute(sql`analyze`);
+}
