@@ -5,6 +5,7 @@ import { Refusal, SetupError } from '../platform/refusal';
 import { backupCommand } from './backup';
 import { demoCommand } from './demo';
 import { initCommand } from './init';
+import { paymentsCommand } from './payments';
 import { restoreCommand } from './restore';
 import { serveCommand } from './serve';
 
@@ -25,6 +26,7 @@ const program = new Command('vetpractice')
   .addCommand(demoCommand)
   .addCommand(initCommand)
   .addCommand(serveCommand)
+  .addCommand(paymentsCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addHelpText('after', SETTINGS_HELP);
