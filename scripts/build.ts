@@ -81,6 +81,8 @@ const APP_SOURCES = [
   'scripts',
   'public',
   'index.ts',
+  'entry.tsx',
+  'entry.web.tsx',
   'app.config.ts',
   'metro.config.js',
   'babel.config.js',

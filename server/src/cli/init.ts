@@ -4,8 +4,8 @@ import { Command } from 'commander';
 import { z } from 'zod';
 
 import { createPractice } from '../features/practice/createPractice';
-import { SetupError } from '../platform/refusal';
 import { knownZone } from '../platform/zones';
+import { readOptions } from './readOptions';
 import { withDatabase } from './withDatabase';
 
 const optionsSchema = z.object({
@@ -31,11 +31,7 @@ export const initCommand = new Command('init')
   .option('--language <en|de>', 'of the sample documents, reasons and invitations', 'en')
   .option('--manager <name>', "the first manager's name")
   .action(async (options: unknown) => {
-    const { data, error } = optionsSchema.safeParse(options);
-    if (error) {
-      const [issue] = error.issues;
-      throw new SetupError(`--${String(issue?.path[0])}: ${issue?.message}.`);
-    }
+    const data = readOptions(optionsSchema, options);
     const { email, manager, ...details } = data;
     const { practiceId } = await withDatabase((context) =>
       createPractice(context, { ...details, managerEmail: email, managerName: manager }),
