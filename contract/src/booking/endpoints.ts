@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { emptyBody, endpoint, idParams, idSchema, listOf, optionalText , pageQuery, requiredText } from '../api';
+import {
+  emptyBody,
+  endpoint,
+  idParams,
+  idSchema,
+  listOf,
+  optionalText,
+  pageQuery,
+  requiredText,
+} from '../api';
 import { documentRequestSchema } from '../documents';
 import { appointmentSchema, appointmentStateSchema } from './appointment';
 import { MOVES, type Move } from './moves';

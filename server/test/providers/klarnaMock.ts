@@ -52,7 +52,13 @@ export async function startKlarnaMock() {
   return {
     ...server,
     pages,
-    account: { apiUrl: server.url, sandbox: true, username: 'K1', secret: 'klarna-secret', country: 'DE' },
+    account: {
+      apiUrl: server.url,
+      sandbox: true,
+      username: 'K1',
+      secret: 'klarna-secret',
+      country: 'DE',
+    },
     /** The payer pays. `changes` go into the order. */
     complete(page, changes = {}) {
       const captured = page.options.place_order_mode === 'CAPTURE_ORDER';

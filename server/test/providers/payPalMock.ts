@@ -91,7 +91,8 @@ export async function startPayPalMock() {
         'paypal-transmission-sig': sign(forged ? 'another event' : body),
         'paypal-transmission-time': '2027-01-11T08:00:00Z',
       };
-      return (await fetch(`${origin}/pay/paypal/webhook`, { method: 'POST', headers, body })).status;
+      return (await fetch(`${origin}/pay/paypal/webhook`, { method: 'POST', headers, body }))
+        .status;
     },
   };
 }

@@ -60,7 +60,7 @@ export function TickBox({
 }
 
 const styles = StyleSheet.create({
-  toggle: { minHeight: 28 },
+  toggle: { height: 28 },
   target: { alignItems: 'center', flexDirection: 'row', gap: space.lg, minHeight: measure.target },
   alone: { justifyContent: 'center', width: measure.target },
   box: {

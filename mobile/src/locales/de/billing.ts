@@ -103,7 +103,8 @@ export const billing: typeof english = {
     markPaid: '{{amount}} als bezahlt buchen',
     cancel: 'Rechnung stornieren',
     cancelTitle: 'Diese Rechnung stornieren?',
-    cancelMessage: 'Es wird eine Stornorechnung erstellt. Die Rechnung ist dann nicht mehr zahlbar.',
+    cancelMessage:
+      'Es wird eine Stornorechnung erstellt. Die Rechnung ist dann nicht mehr zahlbar.',
     keep: 'Behalten',
     payments: 'Zahlungen',
     toCheck: 'Es ist Geld eingegangen, das keine Rechnung beglichen hat.',

@@ -69,7 +69,8 @@ export const vaccinations: typeof english = {
       'Erinnerungen enden, künftige Termine werden abgesagt und neue sind nicht mehr buchbar. Die Akte bleibt erhalten.',
     undo: '„Verstorben“ zurücknehmen',
     undoQuestion: 'Lebt {{pet}}?',
-    undoEffect: 'Erinnerungen und Buchungen sind wieder möglich. Abgesagte Termine bleiben abgesagt.',
+    undoEffect:
+      'Erinnerungen und Buchungen sind wieder möglich. Abgesagte Termine bleiben abgesagt.',
     undoConfirm: 'Ja, zurücknehmen',
   },
   errors: {

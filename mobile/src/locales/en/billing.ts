@@ -79,7 +79,8 @@ export const billing = {
     failed: 'Payment failed',
     failedMessage: 'The bill is still unpaid. Try again, or choose another way to pay.',
     pending: 'Waiting for the payment',
-    pendingMessage: 'If you have paid, it shows here once it is confirmed. If not, you can start again.',
+    pendingMessage:
+      'If you have paid, it shows here once it is confirmed. If not, you can start again.',
     capturing: 'Your payment is on its way. There is nothing more to do.',
   },
   staff: {
@@ -104,7 +105,8 @@ export const billing = {
     keep: 'Keep bill',
     payments: 'Payments',
     toCheck: 'Money arrived that did not settle a bill.',
-    review: 'Money arrived that did not settle this bill. Refund it at the provider, or settle it with the client.',
+    review:
+      'Money arrived that did not settle this bill. Refund it at the provider, or settle it with the client.',
     reviewed: 'Mark as dealt with',
     attempts: {
       open: 'Started',

@@ -27,7 +27,11 @@ beforeEach(async () => {
 
 test("a draft is the practice's alone; sending numbers, freezes and announces it", async () => {
   const params = { id: (await draftBill(practice, owner)).id };
-  const body = { ownerId: owner.id, lines: [{ ...CONSULTATION, qty: '2.3', unitCents: 1500 }], dueAt: '2027-01-25' };
+  const body = {
+    ownerId: owner.id,
+    lines: [{ ...CONSULTATION, qty: '2.3', unitCents: 1500 }],
+    dueAt: '2027-01-25',
+  };
   await staff.call(updateInvoice, { params, body });
   expect((await owner.attempt(getInvoice, { params })).status).toBe(404);
   expect(await listed(owner)).toEqual([]);
@@ -37,7 +41,9 @@ test("a draft is the practice's alone; sending numbers, freezes and announces it
   await staff.call(sendInvoice, { params });
   await live.waitFor({ subject: 'invoice', id: params.id });
   live.close();
-  const mails = (await world.mails(owner.email)).filter((mail) => mail.subject.includes('2027-0001'));
+  const mails = (await world.mails(owner.email)).filter((mail) =>
+    mail.subject.includes('2027-0001'),
+  );
   expect(mails).toMatchObject([{ text: expect.stringContaining('€41.06') }]);
 
   await world.sql(`update clients set name = 'Renamed' where id = $1`, [owner.clientId]);
@@ -61,12 +67,17 @@ test("a draft is the practice's alone; sending numbers, freezes and announces it
 test('bills sent at once get numbers with no gap, and can be paged and searched', async () => {
   await Promise.all([1, 2, 3].map(() => sendBill(practice, owner)));
   const first = await staff.call(listInvoices, { query: { limit: 2 } });
-  const numbers = [...first.items.map((bill) => bill.number), ...(await listed(staff, { cursor: first.next }))];
+  const numbers = [
+    ...first.items.map((bill) => bill.number),
+    ...(await listed(staff, { cursor: first.next })),
+  ];
   expect(numbers.sort()).toEqual(['2027-0001', '2027-0002', '2027-0003']);
   expect(await listed(staff, { q: '2027 - 2' })).toEqual(['2027-0002']);
   expect(await listed(staff, { q: 'berg ANNA' })).toHaveLength(3);
   expect(await listed(staff, { q: 'Roth' })).toEqual([]);
-  await expect(draftBill(practice, owner, { lines: Array(201).fill(CONSULTATION) })).rejects.toThrow(/400.*200 lines/);
+  await expect(
+    draftBill(practice, owner, { lines: Array(201).fill(CONSULTATION) }),
+  ).rejects.toThrow(/400.*200 lines/);
 });
 
 test("overdue starts at the practice's midnight after the due date", async () => {
@@ -99,14 +110,17 @@ test('a cancellation mirrors the bill and closes its payment', async () => {
 test('of several payments at once, one settles the bill, and paid is final', async () => {
   const bill = await sendBill(practice, owner);
   const urls = await Promise.all([1, 2, 3].map(() => bill.tryToPay('paypal')));
-  const atDesk = () => staff.attempt(recordDeskPayment, { params: bill.params, body: { method: 'cash' } });
+  const atDesk = () =>
+    staff.attempt(recordDeskPayment, { params: bill.params, body: { method: 'cash' } });
   const desks = await Promise.all([atDesk(), atDesk(), atDesk()]);
   expect(desks.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
   for (const { body } of urls) if (body.url) await chooseOnStandIn(body.url, 'paid');
   const { state, paidWith, attempts } = await bill.read();
   expect([state, paidWith]).toEqual(['paid', 'cash']);
   expect(attempts.filter((attempt) => attempt.state === 'received')).toHaveLength(1);
-  expect((await staff.attempt(cancelInvoice, { params: bill.params })).body.code).toBe('invoice_paid');
+  expect((await staff.attempt(cancelInvoice, { params: bill.params })).body.code).toBe(
+    'invoice_paid',
+  );
 });
 
 test("without the stand-in its routes don't exist, and no method is offered", async () => {
@@ -122,7 +136,10 @@ test("without the stand-in its routes don't exist, and no method is offered", as
     expect(await chooseOnStandIn(url, 'paid')).toBe(404);
     expect((await fetch(url)).status).toBe(404);
     expect(await bill.read()).toMatchObject({ state: 'pending', methods: [] });
-    expect(await bill.tryToPay('paypal')).toMatchObject({ status: 409, body: { code: 'method_not_set_up' } });
+    expect(await bill.tryToPay('paypal')).toMatchObject({
+      status: 409,
+      body: { code: 'method_not_set_up' },
+    });
   } finally {
     await restart(true);
   }

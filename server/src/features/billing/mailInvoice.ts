@@ -26,5 +26,10 @@ export async function mailInvoice(context: Context, invoice: Invoice): Promise<v
     hasAccount && `${words.inApp}\n${context.settings.publicUrl}/invoice/${invoice.id}`,
     !undone && bankDetails && `${words.transfer(number)}\n${bankDetails}`,
   ];
-  await sendMail(context, { to, senderName, subject, text: paragraphs.filter(Boolean).join('\n\n') });
+  await sendMail(context, {
+    to,
+    senderName,
+    subject,
+    text: paragraphs.filter(Boolean).join('\n\n'),
+  });
 }

@@ -1,4 +1,9 @@
-import { cancelInvoice, listInvoices, markInvoiceReviewed, recordDeskPayment } from '@vetpractice/contract/billing';
+import {
+  cancelInvoice,
+  listInvoices,
+  markInvoiceReviewed,
+  recordDeskPayment,
+} from '@vetpractice/contract/billing';
 import { addMs, HOUR_MS, MINUTE_MS } from '@vetpractice/contract/time';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
@@ -23,14 +28,16 @@ beforeEach(async () => {
 });
 afterEach(() => {
   vi.restoreAllMocks();
-  for (const { faults } of [paypal, klarna]) Object.assign(faults, { down: false, beforeAnswer() {} });
+  for (const { faults } of [paypal, klarna])
+    Object.assign(faults, { down: false, beforeAnswer() {} });
 });
 afterAll(() => [paypal, klarna].forEach((mock) => mock.close()));
 
 const newOrder = async () => (await bill.pay('paypal')) && paypal.orders.at(-1);
 const newPage = async () => (await bill.pay('klarna')) && klarna.pages.at(-1);
 const webhook = (type, order, options?) => paypal.sendWebhook(world.url, type, order, options);
-const atDesk = () => staff.attempt(recordDeskPayment, { params: bill.params, body: { method: 'cash' } });
+const atDesk = () =>
+  staff.attempt(recordDeskPayment, { params: bill.params, body: { method: 'cash' } });
 
 async function wait(ms: number) {
   await world.setNow(addMs(await world.now(), ms));
@@ -49,9 +56,14 @@ function timeOut(mock, line: RegExp) {
 
 describe('PayPal', () => {
   test('a forged, early, repeated or late webhook changes nothing; a true one captures once', async () => {
-    bill = await sendBill(practice, owner, { lines: [{ ...CONSULTATION, qty: 2.3, unitCents: 1500 }] });
+    bill = await sendBill(practice, owner, {
+      lines: [{ ...CONSULTATION, qty: 2.3, unitCents: 1500 }],
+    });
     const order = await newOrder();
-    expect(order.purchase_units[0]).toMatchObject({ amount: { currency_code: 'EUR', value: '41.06' }, invoice_id: bill.id });
+    expect(order.purchase_units[0]).toMatchObject({
+      amount: { currency_code: 'EUR', value: '41.06' },
+      invoice_id: bill.id,
+    });
     expect(await webhook(COMPLETED, order)).toBe(204);
     paypal.approve(order);
     expect(await webhook(APPROVED, order, { forged: true })).toBe(400);
@@ -83,7 +95,11 @@ describe('PayPal', () => {
     { currency_code: 'USD', value: '23.80' },
   ])('a capture of %j leaves the bill unpaid, for staff to check', async (amount) => {
     await webhook(APPROVED, paypal.approve(await newOrder(), { amount }));
-    expect(await bill.read()).toMatchObject({ state: 'failed', needsReview: true, attempts: [{ problem: 'wrong_amount' }] });
+    expect(await bill.read()).toMatchObject({
+      state: 'failed',
+      needsReview: true,
+      attempts: [{ problem: 'wrong_amount' }],
+    });
     await staff.call(markInvoiceReviewed, { params: bill.params });
     expect((await bill.read()).needsReview).toBe(false);
   });
@@ -139,9 +155,14 @@ describe('PayPal', () => {
 describe('Klarna', () => {
   test('a callback is only a prompt to ask Klarna', async () => {
     const small = { ...CONSULTATION, qty: 1, unitCents: 150 };
-    bill = await sendBill(practice, owner, { lines: [small, small, { ...small, qty: 0.5, vatPct: 7 }] });
+    bill = await sendBill(practice, owner, {
+      lines: [small, small, { ...small, qty: 0.5, vatPct: 7 }],
+    });
     const page = await newPage();
-    expect(page.session.order_lines).toMatchObject([{ total_amount: 358, tax_rate: 1900 }, { total_amount: 80, tax_rate: 700 }]);
+    expect(page.session.order_lines).toMatchObject([
+      { total_amount: 358, tax_rate: 1900 },
+      { total_amount: 80, tax_rate: 700 },
+    ]);
     expect(await klarna.callBack(page, 'COMPLETED', `${world.url}/pay/guess/notify`)).toBe(404);
     await klarna.callBack(page, 'COMPLETED');
     page.status = 'FAILED';
@@ -149,7 +170,8 @@ describe('Klarna', () => {
     expect(await bill.currentState()).toBe('pending');
 
     klarna.complete(page);
-    for (const status of ['COMPLETED', 'COMPLETED', 'IN_PROGRESS', 'FAILED']) await klarna.callBack(page, status);
+    for (const status of ['COMPLETED', 'COMPLETED', 'IN_PROGRESS', 'FAILED'])
+      await klarna.callBack(page, status);
     expect(await bill.read()).toMatchObject({ state: 'paid', attempts: [{ receivedCents: 438 }] });
   });
 
@@ -159,7 +181,9 @@ describe('Klarna', () => {
     expect(await bill.currentState()).toBe('failed');
     const abandoned = await newPage();
     await wait(HOUR_MS);
-    expect([replaced, left, abandoned].map((page) => page.status)).toEqual(Array(3).fill('DISABLED'));
+    expect([replaced, left, abandoned].map((page) => page.status)).toEqual(
+      Array(3).fill('DISABLED'),
+    );
     expect(await bill.currentState()).toBe('failed');
   });
 
@@ -176,7 +200,10 @@ describe('Klarna', () => {
     expect(await bill.read()).toMatchObject({ state: 'pending', capturing: true });
     klarna.complete(page, { captured_amount: 2000 });
     await wait(MINUTE_MS);
-    expect(await bill.read()).toMatchObject({ state: 'failed', attempts: [{ problem: 'wrong_amount' }] });
+    expect(await bill.read()).toMatchObject({
+      state: 'failed',
+      attempts: [{ problem: 'wrong_amount' }],
+    });
   });
 
   test('a timeout while closing refuses a second payment', async () => {
@@ -194,7 +221,11 @@ describe('Klarna', () => {
     expect((await atDesk()).status).toBe(200);
     klarna.faults.down = false;
     await wait(HOUR_MS);
-    expect(await bill.read()).toMatchObject({ state: 'paid', paidWith: 'cash', attempts: [{ problem: null }, { problem: 'paid_twice' }] });
+    expect(await bill.read()).toMatchObject({
+      state: 'paid',
+      paidWith: 'cash',
+      attempts: [{ problem: null }, { problem: 'paid_twice' }],
+    });
     const { items } = await staff.call(listInvoices, { query: { group: 'review' } });
     expect(items.map(({ id }) => id)).toContain(bill.id);
   });

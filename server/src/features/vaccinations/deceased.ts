@@ -20,7 +20,12 @@ export function recordDeath(outer: CallerContext, petId: string, day?: CalendarD
     const pet = await lockPatient(context, petId);
     // Marking again keeps the day, or corrects it to an earlier or a later one.
     const living = { ...pet, deceasedOn: null };
-    const checked = await checkDay(context, living, 'deceasedOn', day ?? pet.deceasedOn ?? undefined);
+    const checked = await checkDay(
+      context,
+      living,
+      'deceasedOn',
+      day ?? pet.deceasedOn ?? undefined,
+    );
     await cancelFutureAppointments(context, { petId }, context.caller.userId);
     return save(context, pet, checked);
   });

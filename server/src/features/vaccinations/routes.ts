@@ -39,7 +39,9 @@ export const vaccinationsFeature: Feature = {
     route(getRecentEntries, (context, { params }) => recentEntries(context, params.id)),
     route(getCertificate, (context, { params }) => readCertificate(context, params.id)),
     route(replaceVerifyUrl, (context, { params }) => replaceLink(context, params.id)),
-    route(markDeceased, (context, { params, body }) => recordDeath(context, params.id, body.deceasedOn)),
+    route(markDeceased, (context, { params, body }) =>
+      recordDeath(context, params.id, body.deceasedOn),
+    ),
     route(unmarkDeceased, (context, { params }) => takeBackDeath(context, params.id)),
   ],
   pages: serveVerifyPage,

@@ -32,7 +32,13 @@ interface DraftFormProps {
   onSaved: (invoice: InvoiceDetail) => void;
 }
 
-export function DraftForm({ title, clientId, values, save, onSaved }: DraftFormProps): ReactElement {
+export function DraftForm({
+  title,
+  clientId,
+  values,
+  save,
+  onSaved,
+}: DraftFormProps): ReactElement {
   const { t } = useTranslation();
   const client = useRead(getClient, { params: { id: clientId } });
   const form = useSchemaForm({

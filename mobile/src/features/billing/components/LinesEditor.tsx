@@ -13,7 +13,11 @@ interface LinesEditorProps {
   form: SchemaForm<DraftValues>;
 }
 
-function LineCard({ form, index, only }: LinesEditorProps & { index: number; only: boolean }): ReactElement {
+function LineCard({
+  form,
+  index,
+  only,
+}: LinesEditorProps & { index: number; only: boolean }): ReactElement {
   const { t } = useTranslation();
   const number = index + 1;
   const remove = (

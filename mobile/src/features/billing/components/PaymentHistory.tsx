@@ -1,4 +1,8 @@
-import { type Attempt, type InvoiceDetail, markInvoiceReviewed } from '@vetpractice/contract/billing';
+import {
+  type Attempt,
+  type InvoiceDetail,
+  markInvoiceReviewed,
+} from '@vetpractice/contract/billing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

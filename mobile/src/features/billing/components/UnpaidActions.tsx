@@ -35,7 +35,10 @@ function DeskPaymentForm(props: { invoice: Invoice; onSaved: () => void }): Reac
       <form.AppField name="reference">
         {(field) => <field.TextField optional label={t('billing.staff.reference')} />}
       </form.AppField>
-      <SubmitButton form={form} label={t('billing.staff.markPaid', { amount: money(totalCents) })} />
+      <SubmitButton
+        form={form}
+        label={t('billing.staff.markPaid', { amount: money(totalCents) })}
+      />
     </Column>
   );
 }

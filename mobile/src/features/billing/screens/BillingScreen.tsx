@@ -19,7 +19,11 @@ export function BillingScreen(): ReactElement {
   const [text, setText] = useState('');
   const q = useDebounced(text.trim().slice(0, MAX_SEARCH_LENGTH));
   // A search looks through every list.
-  const query = usePages(listInvoices, { query: { ...scope, ...(q ? { q } : { group }) } }, { persist: !q });
+  const query = usePages(
+    listInvoices,
+    { query: { ...scope, ...(q ? { q } : { group }) } },
+    { persist: !q },
+  );
   const review = useRead(listInvoices, { query: { ...scope, group: 'review', limit: 1 } });
   const toCheck = Boolean(review.data?.items.length);
   const options = invoiceGroupSchema.options
@@ -29,7 +33,11 @@ export function BillingScreen(): ReactElement {
   return (
     <TabPage
       title={t('app.tabs.billing')}
-      action={{ label: t('billing.staff.new'), icon: 'add', onPress: () => router.push('/staff/invoice/new') }}
+      action={{
+        label: t('billing.staff.new'),
+        icon: 'add',
+        onPress: () => router.push('/staff/invoice/new'),
+      }}
       scroll={false}
     >
       <PagedList
@@ -44,7 +52,14 @@ export function BillingScreen(): ReactElement {
         header={
           <>
             <SearchBox label={t('billing.staff.search')} value={text} onChange={setText} />
-            {!q && <ChipGroup label={t('billing.show')} options={options} value={group} onChange={setGroup} />}
+            {!q && (
+              <ChipGroup
+                label={t('billing.show')}
+                options={options}
+                value={group}
+                onChange={setGroup}
+              />
+            )}
             {!q && toCheck && group !== 'review' && (
               <Callout
                 tone="bad"

@@ -30,12 +30,20 @@ export function FinancesScreen(): ReactElement {
         }}
         header={
           <>
-            <Segments label={t('billing.show')} options={options} value={group} onChange={setGroup} />
+            <Segments
+              label={t('billing.show')}
+              options={options}
+              value={group}
+              onChange={setGroup}
+            />
             {group === 'open' && Boolean(overdue.data?.items.length) && (
               <Callout
                 tone="bad"
                 message={t('billing.owner.hasOverdue')}
-                action={{ label: t('billing.owner.showOverdue'), onPress: () => setGroup('overdue') }}
+                action={{
+                  label: t('billing.owner.showOverdue'),
+                  onPress: () => setGroup('overdue'),
+                }}
               />
             )}
           </>

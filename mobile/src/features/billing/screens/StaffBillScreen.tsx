@@ -17,12 +17,23 @@ export function StaffBillScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead(getInvoice, { params: { id } });
   return (
-    <Page title={billTitle(query.data)} onBack={() => goBack('/staff/billing')} onRefresh={query.refetch}>
+    <Page
+      title={billTitle(query.data)}
+      onBack={() => goBack('/staff/billing')}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {(invoice) => (
-          <BillDetails invoice={invoice} onCounterpart={(other) => router.replace(`/staff/invoice/${other}`)}>
+          <BillDetails
+            invoice={invoice}
+            onCounterpart={(other) => router.replace(`/staff/invoice/${other}`)}
+          >
             {isUnpaid(invoice.state) && !invoice.capturing && <UnpaidActions invoice={invoice} />}
-            {invoice.state === 'draft' ? <DraftActions invoice={invoice} /> : <ShareBillButton invoice={invoice} />}
+            {invoice.state === 'draft' ? (
+              <DraftActions invoice={invoice} />
+            ) : (
+              <ShareBillButton invoice={invoice} />
+            )}
             <PaymentHistory invoice={invoice} />
           </BillDetails>
         )}

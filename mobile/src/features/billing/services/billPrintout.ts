@@ -41,9 +41,17 @@ export function billPrintout(invoice: InvoiceDetail): Printout {
       </tr>`,
   );
   const sums = vatFacts(invoice).map(
-    ({ label, value }) => html`<tr><td>${label}</td><td>${value}</td></tr>`,
+    ({ label, value }) =>
+      html`<tr>
+        <td>${label}</td>
+        <td>${value}</td>
+      </tr>`,
   );
-  const transfer = [t('billing.facts.transfer'), bankDetails, t('billing.facts.reference', { number })];
+  const transfer = [
+    t('billing.facts.transfer'),
+    bankDetails,
+    t('billing.facts.reference', { number }),
+  ];
 
   const page = html`<!doctype html>
     <html lang="${language}">
@@ -67,11 +75,16 @@ export function billPrintout(invoice: InvoiceDetail): Printout {
               <th>${t('billing.facts.lineTotal')}</th>
             </tr>
           </thead>
-          <tbody>${lines}</tbody>
+          <tbody>
+            ${lines}
+          </tbody>
         </table>
         <table class="sums">
           ${sums}
-          <tr><th>${t('billing.total')}</th><th>${money(invoice.totalCents)}</th></tr>
+          <tr>
+            <th>${t('billing.total')}</th>
+            <th>${money(invoice.totalCents)}</th>
+          </tr>
         </table>
         ${isUnpaid(invoice.state) && bankDetails && html`<p class="party">${transfer.join('\n')}</p>`}
       </body>

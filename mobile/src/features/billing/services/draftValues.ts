@@ -24,7 +24,12 @@ export function blankLine(vatPct = USUAL_VAT_PCT): LineValues {
 }
 
 export function blankDraft(today: CalendarDate, petId: string | null): DraftValues {
-  return { petId, serviceOn: today, dueAt: addDays(today, USUAL_DAYS_TO_PAY), lines: [blankLine()] };
+  return {
+    petId,
+    serviceOn: today,
+    dueAt: addDays(today, USUAL_DAYS_TO_PAY),
+    lines: [blankLine()],
+  };
 }
 
 export function valuesOfDraft({ petId, serviceOn, dueAt, lines }: Invoice): DraftValues {

@@ -59,7 +59,10 @@ async function run(sync: Sync): Promise<void> {
   });
   const sources = { certificates: home.certificates, planItems, appointments };
   const plan = planReminders(sources, settings, deviceClock(), stored);
-  const reminders = plan.reminders.map((each) => ({ ...each, ...describeReminder(each, practices) }));
+  const reminders = plan.reminders.map((each) => ({
+    ...each,
+    ...describeReminder(each, practices),
+  }));
   usePlannedReminders.setState({ reminders });
   await userStorage.write(DOSE_INSTANTS, plan.doseInstants);
   await reschedule(reminders, isCurrent);

@@ -68,7 +68,10 @@ export function InjectionForm({
     );
 
   return (
-    <FormPage title={title} footer={<SubmitButton form={form} label={t('vaccinations.form.save')} />}>
+    <FormPage
+      title={title}
+      footer={<SubmitButton form={form} label={t('vaccinations.form.save')} />}
+    >
       <Row
         leading={<SpeciesAvatar species={pet.species} />}
         title={pet.name}
@@ -88,7 +91,9 @@ export function InjectionForm({
       <DiseaseList form={form} certificate={certificate} onChange={changeDiseases} />
       <Card variant="group" title={t('vaccinations.form.injection')}>
         <form.AppField name="product">
-          {(field) => <field.TextField optional label={t('vaccinations.certificate.dose.product')} />}
+          {(field) => (
+            <field.TextField optional label={t('vaccinations.certificate.dose.product')} />
+          )}
         </form.AppField>
         <form.AppField name="batch">
           {(field) => (
@@ -105,7 +110,11 @@ export function InjectionForm({
         </form.AppField>
         <form.AppField name="vetName">
           {(field) => (
-            <field.TextField submits kind="name" label={t('vaccinations.certificate.dose.vetName')} />
+            <field.TextField
+              submits
+              kind="name"
+              label={t('vaccinations.certificate.dose.vetName')}
+            />
           )}
         </form.AppField>
       </Card>

@@ -31,7 +31,10 @@ export function validityLines(
   const lines = [...new Set(doses.map((dose) => dose.validUntil))].map((day) => {
     const ending = doses.filter((dose) => dose.validUntil === day);
     const values = { vaccines: vaccineNames(ending, format), date: format.date(day) };
-    return i18n.t(ending[0]?.status === 'expired' ? 'vaccinations.ended' : 'vaccinations.until', values);
+    return i18n.t(
+      ending[0]?.status === 'expired' ? 'vaccinations.ended' : 'vaccinations.until',
+      values,
+    );
   });
   return lines.join('\n');
 }

@@ -1,6 +1,11 @@
 import { dateSchema, type CalendarDate } from '@vetpractice/contract/time';
 import { addInterval, suggestedInterval, vaccineSetKey } from '@vetpractice/contract/vaccinations';
-import type { Certificate, Interval, RecentEntries, Vaccination } from '@vetpractice/contract/vaccinations';
+import type {
+  Certificate,
+  Interval,
+  RecentEntries,
+  Vaccination,
+} from '@vetpractice/contract/vaccinations';
 
 export interface DiseaseDraft {
   vaccine: string;

@@ -61,5 +61,10 @@ export async function leadBack(
   const body = html`${billSummary(invoice, language)}
     <p>${words.outcome[state]}</p>
     <a class="action" href="${link}">${words.backToApp}</a>`;
-  return sendPage(reply, language, body, html`<meta http-equiv="refresh" content="0; url=${link}" />`);
+  return sendPage(
+    reply,
+    language,
+    body,
+    html`<meta http-equiv="refresh" content="0; url=${link}" />`,
+  );
 }

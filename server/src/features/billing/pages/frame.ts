@@ -47,5 +47,8 @@ export function sendPage(
         <main>${body}</main>
       </body>
     </html>`;
-  return reply.header('cache-control', 'no-store').type('text/html; charset=utf-8').send(page.markup);
+  return reply
+    .header('cache-control', 'no-store')
+    .type('text/html; charset=utf-8')
+    .send(page.markup);
 }

@@ -36,7 +36,8 @@ function sendWallet(visit: PageVisit, account: PayPalAccount): FastifyReply {
   const wallet = attempt.method === 'apple_pay' ? 'applepay' : 'googlepay';
   const options = { 'client-id': account.clientId, currency: invoice.currency, components: wallet };
   const scripts = [`${account.scriptUrl}?${new URLSearchParams(options)}`];
-  if (wallet === 'googlepay' && account.googlePayScriptUrl) scripts.push(account.googlePayScriptUrl);
+  if (wallet === 'googlepay' && account.googlePayScriptUrl)
+    scripts.push(account.googlePayScriptUrl);
   admitScripts(reply, scripts);
 
   const words = WORDING[language];

@@ -30,7 +30,11 @@ async function openSession(
   } else {
     const { sessionRef, url } = session;
     // If the attempt was closed meanwhile, nobody learns the session's address.
-    const stored = await moveAttempt(context, attempt, (now) => now.state === 'open' && { sessionRef });
+    const stored = await moveAttempt(
+      context,
+      attempt,
+      (now) => now.state === 'open' && { sessionRef },
+    );
     if (stored.state === 'open') return url;
   }
   requireUnpaid(await findInvoice(context, attempt.invoiceId));

@@ -19,7 +19,10 @@ const orderSchema = z.object({
 });
 
 /** Klarna takes whole quantities only, and checks each line's tax against its gross. */
-function orderLine(number: string | null, { vatPct, grossCents }: VatShare): Record<string, string | number> & { total_tax_amount: number } {
+function orderLine(
+  number: string | null,
+  { vatPct, grossCents }: VatShare,
+): Record<string, string | number> & { total_tax_amount: number } {
   const rate = Math.round(Number(vatPct) * 100);
   return {
     type: grossCents < 0 ? 'discount' : 'physical',
