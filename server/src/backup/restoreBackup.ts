@@ -77,6 +77,7 @@ export async function restoreBackup(
       throw new SetupError('This database already holds a practice: restore into an empty one.');
     }
     // The archive may be from an earlier release, and its rows need that release's tables.
+    // Only tables are dropped, so a migration creates anything else with OR REPLACE.
     await migrate(db);
     for (const table of [...(await tableNames(db)), 'schema_migrations']) {
       await db.execute(sql`drop table ${sql.identifier(table)} cascade`);
