@@ -78,6 +78,7 @@ export const vaccinations: typeof english = {
     vaccine_twice: 'Diese Impfung steht bereits in der Liste',
     day_in_future: 'Dieser Tag liegt in der Zukunft',
     day_before_birth: 'Dieser Tag liegt vor der Geburt des Tieres',
+    died_before_vaccination: 'Das Tier wurde nach diesem Tag noch geimpft',
     day_after_death: 'Dieser Tag liegt nach dem Tod des Tieres',
     already_voided: 'Dieser Eintrag ist bereits storniert',
   },

@@ -74,6 +74,7 @@ export const vaccinations = {
     vaccine_twice: 'This vaccine is already in the list',
     day_in_future: 'This day is in the future',
     day_before_birth: "This day is before the pet's birth",
+    died_before_vaccination: 'The pet was vaccinated after this day',
     day_after_death: "This day is after the pet's death",
     already_voided: 'This entry is already voided',
   },

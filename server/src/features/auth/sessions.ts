@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS, msBetween } from '@vetpractice/contract/time';
-import { and, eq, sql } from 'drizzle-orm';
+import { addMs, DAY_MS, HOUR_MS, msBetween } from '@vetpractice/contract/time';
+import { and, eq, lt, sql } from 'drizzle-orm';
 
 import type { Caller, CallerLink, Principal } from '../../platform/caller';
 import type { Context } from '../../platform/context';
@@ -27,6 +27,15 @@ export async function openSession(
       .returning({ id: sessions.id }),
   );
   return { id, token };
+}
+
+/** Call it when someone stops being staff: an owner's longer limit would revive these tokens. */
+export async function dropLapsedStaffSessions(
+  { db, clock }: Context,
+  userId: string,
+): Promise<void> {
+  const lapsed = lt(sessions.lastUsedAt, addMs(clock.now(), -STAFF_IDLE_MS));
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), lapsed));
 }
 
 export async function endSession(context: Context, id: string): Promise<void> {

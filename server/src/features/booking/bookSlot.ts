@@ -8,7 +8,7 @@ import type { CallerContext } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import { queryFailure } from '../../platform/database/results';
 import { LIVE_CHANNEL } from '../../platform/live/publish';
-import { firstOrNotFound, notFound, Refusal } from '../../platform/refusal';
+import { firstOrNotFound, Refusal } from '../../platform/refusal';
 import { clients } from '../auth/tables';
 import { sendDocuments } from '../documents/visitDocuments';
 import { findPet } from '../pets/findPet';
@@ -17,6 +17,7 @@ import { readPractice } from '../practice/readPractice';
 import { appointmentMailJob } from './appointmentMail';
 import { hasFreePlace, holdsPlace, refuseSlot, slotRefusal } from './places';
 import { partyColumns, pendingTitles, readAppointments } from './readAppointments';
+import { refuseUnbookable } from './refuseUnbookable';
 import { appointments, ONE_PLACE_A_PET, slots } from './tables';
 
 type BookingInput = z.output<typeof bookingInputSchema>;
@@ -130,8 +131,7 @@ async function heldOrRefused(context: CallerContext, input: BookingInput): Promi
     .from(slots)
     .where(and(eq(slots.id, input.slotId), eq(slots.practiceId, pet.practiceId)));
   const slot = firstOrNotFound(rows, 'Slot');
-  if (pet.deletedAt) throw notFound('Pet');
-  if (pet.deceasedOn) throw new Refusal(422, 'pet_deceased', 'This pet is marked as deceased');
+  refuseUnbookable(pet);
   const actor = isStaffOf(context.caller, pet.practiceId) ? 'staff' : 'owner';
   const { reasons } = await readPractice(context, pet.practiceId);
   const listed = reasons.some((reason) => reason.toLowerCase() === input.reason.toLowerCase());

@@ -3,8 +3,10 @@ import { and, eq } from 'drizzle-orm';
 
 import type { CallerContext } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
+import { findPet } from '../pets/findPet';
 import { applyMove, checkMove, withLockedAppointment } from './makeMove';
 import { freePlace, holdsPlace, lockSlots, refuseSlot, slotRefusal, takePlace } from './places';
+import { refuseUnbookable } from './refuseUnbookable';
 import { appointments } from './tables';
 
 /** Takes the new place and frees the old one, or does nothing. */
@@ -14,6 +16,7 @@ export function reschedule(outer: CallerContext, id: string, slotId: string): Pr
     // A retry after a lost reply; the new time may by then be inside the cancel limit.
     if (row.slotId === slotId) return checkMove('reschedule', { ...locked, actor: 'staff' });
     checkMove('reschedule', locked);
+    refuseUnbookable(await findPet(context, row.petId));
 
     const both = await lockSlots(context, row.slotId ? [row.slotId, slotId] : [slotId]);
     const slot = both.find((each) => each.id === slotId && each.practiceId === row.practiceId);

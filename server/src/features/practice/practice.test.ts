@@ -141,3 +141,23 @@ test('the last manager can be neither removed nor demoted, even by two at once',
     await world.sql('select 1 from practice_links where practice_id = $1 and manager', [id]),
   ).toHaveLength(1);
 });
+
+test("removal revives no lapsed token, and ends an invitation to a client's file", async () => {
+  const practice = await world.practice();
+  const staff = await practice.staff();
+  const { body: client } = await staff.send('POST', '/clients', { name: 'Eva Winter' });
+  const { code } = await staff.call(createInvitation, {
+    body: { email: staff.email, clientId: client.id },
+  });
+  await world.sql(
+    `update sessions set last_used_at = last_used_at - interval '20 days' where user_id = $1`,
+    [staff.id],
+  );
+  await practice.manager.call(removeTeamMember, { params: { id: practice.id, userId: staff.id } });
+
+  expect((await staff.attempt(getMe)).status).toBe(401);
+  const again = await world.signIn(staff.email);
+  expect((await again.attempt(redeemInvitation, { body: { invitationCode: code } })).status).toBe(
+    422,
+  );
+});

@@ -9,6 +9,7 @@ import { keyset } from '../../platform/database/paging';
 import { hasChanges } from '../../platform/database/results';
 import { publishAccessChange, publishChange } from '../../platform/live/publish';
 import { firstOrNotFound } from '../../platform/refusal';
+import { dropLapsedStaffSessions } from '../auth/sessions';
 import { clients, invitations, practiceLinks, users } from '../auth/tables';
 import { replaceCheckinSecret } from './checkinSecret';
 import { requireOtherManager } from './managers';
@@ -82,17 +83,17 @@ export function removeMember(outer: CallerContext, params: MemberInput['params']
     const asOwner = { role: 'owner', manager: false } as const;
     if (clientId) await db.update(practiceLinks).set(asOwner).where(staffOf(id, userId));
     else await db.delete(practiceLinks).where(staffOf(id, userId));
-    // An unused invitation to the team would let them back in.
+    // An unused invitation would let them back in, to the team or to a client's file.
     await db
       .delete(invitations)
       .where(
         and(
           eq(invitations.practiceId, id),
           eq(invitations.email, email),
-          inArray(invitations.role, staffRoleSchema.options),
           isNull(invitations.usedBy),
         ),
       );
+    await dropLapsedStaffSessions(context, userId);
     await publishAccessChange(context, [`user:${userId}`]);
     await replaceCheckinSecret(context, id);
   });

@@ -1,13 +1,15 @@
 import type { Pet } from '@vetpractice/contract/pets';
 import type { CalendarDate } from '@vetpractice/contract/time';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 
 import { transact, type CallerContext, type Context } from '../../platform/context';
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
+import { InvalidField } from '../../platform/refusal';
 import { cancelFutureAppointments } from '../booking/cancelFuture';
 import { pets } from '../pets/tables';
 import { checkDay } from './checkDay';
 import { lockPatient } from './lockPatient';
+import { vaccinations } from './tables';
 
 async function save(context: Context, pet: Pet, deceasedOn: CalendarDate | null): Promise<Pet> {
   await context.db.update(pets).set({ deceasedOn }).where(eq(pets.id, pet.id));
@@ -26,6 +28,18 @@ export function recordDeath(outer: CallerContext, petId: string, day?: CalendarD
       'deceasedOn',
       day ?? pet.deceasedOn ?? undefined,
     );
+    const laterDoses = and(
+      eq(vaccinations.petId, petId),
+      gt(vaccinations.givenAt, checked),
+      isNull(vaccinations.voidedAt),
+    );
+    if (await context.db.$count(vaccinations, laterDoses)) {
+      throw new InvalidField(
+        'deceasedOn',
+        'died_before_vaccination',
+        'The pet was vaccinated after this day',
+      );
+    }
     await cancelFutureAppointments(context, { petId }, context.caller.userId);
     return save(context, pet, checked);
   });
