@@ -7,8 +7,6 @@ import path from 'node:path';
 
 export interface ThrowawayPostgres {
   url: string;
-  /** Drops every connection, as a crash would, and starts again. */
-  restart(): void;
   stop(): void;
 }
 
@@ -72,7 +70,6 @@ export async function startPostgres(
   call('pg_ctl', ...start, 'start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    restart: () => call('pg_ctl', ...start, '-m', 'immediate', 'restart'),
     stop() {
       call('pg_ctl', '-m', 'immediate', 'stop');
       rmSync(folder, { recursive: true, force: true });

@@ -13,9 +13,7 @@ import { storedMailFiles } from '../src/platform/mail/mail';
 import { packageRoot } from '../src/platform/packageRoot';
 import { httpClient } from './httpClient';
 
-/** The built command, or the installed one that `scripts/checkInstall.ts` names. */
-const PROGRAM =
-  process.env.VETPRACTICE_PROGRAM ?? fileURLToPath(new URL('dist/vetpractice.js', packageRoot));
+const PROGRAM = fileURLToPath(new URL('dist/vetpractice.js', packageRoot));
 
 export const PATIENTLY = { timeout: 60_000, interval: 50 };
 export const MANAGER = 'manager@example.com';
