@@ -1,13 +1,23 @@
-import { request as httpRequest } from 'node:http';
+import { request as httpRequest, type IncomingHttpHeaders } from 'node:http';
 
 import type { Endpoint, EndpointReply, EndpointRequest } from '@vetpractice/contract/api';
 
+export interface Answer {
+  status: number;
+  /** Parsed, if it is JSON. */
+  body: unknown;
+  headers: IncomingHttpHeaders;
+  bytes: Buffer;
+}
+
+type Input = Partial<Record<'params' | 'query' | 'body', unknown>>;
+
 /** The address of an endpoint below `/api`. */
-export function pathOf(endpoint: Endpoint, { params = {}, query = {} } = {}) {
-  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+export function pathOf(endpoint: Endpoint, { params, query }: Input = {}) {
+  const given = Object.entries(query ?? {}).filter(([, value]) => value !== undefined);
   const search = given.map((pair) => pair.map(encodeURIComponent).join('=')).join('&');
   return (
-    endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name])) +
+    endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(Object(params)[name])) +
     (search && `?${search}`)
   );
 }
@@ -25,7 +35,7 @@ export function httpClient(url: string, token?: string) {
       }),
       ...headers,
     };
-    return new Promise<{ status: number; body; headers; bytes: Buffer }>((resolve, reject) => {
+    return new Promise<Answer>((resolve, reject) => {
       const options = { method, headers: allHeaders, agent: false };
       const request = httpRequest(`${url}/api${path}`, options, (response) => {
         const chunks: Buffer[] = [];
@@ -42,17 +52,22 @@ export function httpClient(url: string, token?: string) {
   }
 
   /** Gives the status and body, whatever they are. */
-  function attempt<E extends Endpoint>(endpoint: E, input?: EndpointRequest<E>) {
-    return send(endpoint.method, pathOf(endpoint, input), input?.body);
+  function attempt<E extends Endpoint>(
+    endpoint: E,
+    input?: EndpointRequest<E> & Input,
+    headers = {},
+  ) {
+    return send(endpoint.method, pathOf(endpoint, input), input?.body, headers);
   }
 
   /** Gives the reply, and throws on a refusal. */
   async function call<E extends Endpoint>(
     endpoint: E,
-    input?: EndpointRequest<E>,
+    input?: EndpointRequest<E> & Input,
+    headers = {},
   ): Promise<EndpointReply<E>> {
-    const { status, body } = await attempt(endpoint, input);
-    if (status < 300) return body;
+    const { status, body } = await attempt(endpoint, input, headers);
+    if (status < 300) return body as EndpointReply<E>;
     throw new Error(`${endpoint.method} ${endpoint.path}: ${status} ${JSON.stringify(body)}`);
   }
 
