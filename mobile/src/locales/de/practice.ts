@@ -56,7 +56,7 @@ export const practice: typeof english = {
     remove: 'Aus dem Team entfernen',
     removeQuestion: '{{name}} entfernen?',
     removeEffect:
-      'Der Zugang endet sofort. Auch der Check-in-Code ändert sich; ein Aushang muss neu gedruckt werden.',
+      'Der Zugang endet sofort, ebenso jede von dieser Person eingerichtete Anzeige. Auch der Check-in-Code ändert sich; ein Aushang muss neu gedruckt werden.',
     removed: '{{name}} gehört nicht mehr zum Team',
   },
   errors: {

@@ -54,7 +54,7 @@ export const practice = {
     remove: 'Remove from the team',
     removeQuestion: 'Remove {{name}}?',
     removeEffect:
-      'They lose access at once. The check-in code changes too, so a printed sheet must be printed again.',
+      'They lose access at once, and displays that they set up stop. The check-in code changes too, so a printed sheet must be printed again.',
     removed: '{{name}} is no longer on the team',
   },
   errors: {

@@ -6,7 +6,7 @@ import { publishChange } from '../../platform/live/publish';
 import { eraseMail } from '../../platform/mail/mail';
 import type { Job } from '../../platform/outbox/jobs';
 import { appointments } from '../booking/tables';
-import { replaceCheckinSecret } from '../practice/checkinSecret';
+import { revokeStaffGrants } from '../practice/revokeGrants';
 import { endLinksOfClients } from '../vaccinations/certificateLinks';
 import { readUser } from './readUser';
 import { clients, invitations, signInCodes, users } from './tables';
@@ -20,7 +20,7 @@ async function erase(context: Context, userId: string): Promise<void> {
   const clientIds = links.flatMap((link) => link.clientId ?? []);
 
   for (const { practice, role, clientId } of links) {
-    if (role !== 'owner') await replaceCheckinSecret(context, practice.id);
+    if (role !== 'owner') await revokeStaffGrants(context, practice.id, { id: userId, email });
     if (!clientId) continue;
     const blank = { phone: null, email: null, address: null, deskDetails: null };
     await db

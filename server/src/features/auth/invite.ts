@@ -57,6 +57,7 @@ export async function invite(
     manager: forStaff && input.manager,
     clientId: client?.id,
     expiresAt: input.expiresAt ?? addMs(now, INVITATION_LIFE_MS),
+    createdBy: context.caller.userId,
     createdAt: now,
   };
   return transact(context, async (tx) => {

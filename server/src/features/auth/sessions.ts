@@ -12,7 +12,8 @@ import { clients, practiceLinks, sessions } from './tables';
 export const OWNER_IDLE_MS = 180 * DAY_MS;
 const STAFF_IDLE_MS = 14 * DAY_MS;
 
-type Holder = { userId: string } | { displayPracticeId: string; displayName: string };
+type Holder =
+  { userId: string } | { displayPracticeId: string; displayName: string; displayCreatedBy: string };
 
 export async function openSession(
   { db, clock }: Context,

@@ -95,6 +95,8 @@ export const sessions = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     displayPracticeId: uuid().references(() => practices.id),
     displayName: text(),
+    /** The member of staff who set the display up. */
+    displayCreatedBy: uuid(),
     createdAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
   },
@@ -124,6 +126,7 @@ export const invitations = pgTable(
     clientId: uuid().references(() => clients.id, { onDelete: 'cascade' }),
     expiresAt: instant().notNull(),
     usedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    createdBy: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [

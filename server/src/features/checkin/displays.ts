@@ -46,7 +46,11 @@ export function createDisplay(
 ): Promise<EndpointReply<typeof api.createDisplay>> {
   const practiceId = practiceFor(outer.caller, 'staff', named);
   return transact(outer, async (context) => {
-    const holder = { displayPracticeId: practiceId, displayName: name };
+    const holder = {
+      displayPracticeId: practiceId,
+      displayName: name,
+      displayCreatedBy: context.caller.userId,
+    };
     const { id, token } = await openSession(context, holder);
     await publishChange(context, [`staff:${practiceId}`], 'display', id);
     return { id, name, token, createdAt: context.clock.now() };

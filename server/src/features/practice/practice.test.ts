@@ -1,4 +1,10 @@
-import { createInvitation, getMe, redeemInvitation } from '@vetpractice/contract/auth';
+import {
+  createInvitation,
+  getMe,
+  listInvitations,
+  redeemInvitation,
+} from '@vetpractice/contract/auth';
+import { createDisplay, getDisplayedPractice } from '@vetpractice/contract/checkin';
 import { listPets } from '@vetpractice/contract/pets';
 import {
   getPractice,
@@ -10,6 +16,7 @@ import {
 } from '@vetpractice/contract/practice';
 import { expect, test } from 'vitest';
 
+import { httpClient } from '../../../test/httpClient';
 import { openLive } from '../../../test/liveClient';
 import { openWorld } from '../../../test/localWorld';
 
@@ -160,4 +167,32 @@ test("removal revives no lapsed token, and ends an invitation to a client's file
   expect((await again.attempt(redeemInvitation, { body: { invitationCode: code } })).status).toBe(
     422,
   );
+});
+
+test('a member leaves behind no display and no invitation that would let them back in', async () => {
+  const practice = await world.practice();
+  const { manager } = practice;
+  const leaver = await practice.staff();
+  const params = { id: practice.id, userId: leaver.id };
+  const openInvitations = async (whom) =>
+    (await manager.call(listInvitations, { query: { for: whom } })).items.map(({ email }) => email);
+  await manager.call(updateTeamMember, { params, body: { manager: true } });
+
+  const { body: client } = await leaver.send('POST', '/clients', { name: 'Eva Winter' });
+  await leaver.call(createInvitation, { body: { email: 'team@example.com', role: 'vet' } });
+  await leaver.call(createInvitation, { body: { email: 'file@example.com', clientId: client.id } });
+  await leaver.call(createInvitation, { body: { email: 'new@example.com' } });
+  await manager.call(createInvitation, { body: { email: 'vet@example.com', role: 'vet' } });
+  const theirs = await leaver.call(createDisplay, { body: { name: 'At home' } });
+  const ours = await manager.call(createDisplay, { body: { name: 'Hall' } });
+
+  await manager.call(updateTeamMember, { params, body: { manager: false } });
+  expect(await openInvitations('team')).toEqual(['vet@example.com']);
+  expect(await openInvitations('owners')).toHaveLength(2);
+
+  await manager.call(removeTeamMember, { params });
+  expect(await openInvitations('owners')).toEqual(['new@example.com']);
+  const statusOf = async ({ token }) =>
+    (await httpClient(world.url, token).attempt(getDisplayedPractice)).status;
+  expect([await statusOf(theirs), await statusOf(ours)]).toEqual([401, 200]);
 });

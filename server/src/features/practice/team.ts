@@ -1,7 +1,7 @@
 import type { EndpointInput, Page, PageQuery } from '@vetpractice/contract/api';
 import { staffRoleSchema } from '@vetpractice/contract/practice';
 import type { TeamMember, updateTeamMember } from '@vetpractice/contract/practice';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { practiceFor } from '../../platform/caller';
 import { transact, type CallerContext } from '../../platform/context';
@@ -10,9 +10,9 @@ import { hasChanges } from '../../platform/database/results';
 import { publishAccessChange, publishChange } from '../../platform/live/publish';
 import { firstOrNotFound } from '../../platform/refusal';
 import { dropLapsedStaffSessions } from '../auth/sessions';
-import { clients, invitations, practiceLinks, users } from '../auth/tables';
-import { replaceCheckinSecret } from './checkinSecret';
+import { clients, practiceLinks, users } from '../auth/tables';
 import { requireOtherManager } from './managers';
+import { revokeManagerGrants, revokeStaffGrants } from './revokeGrants';
 
 type MemberInput = EndpointInput<typeof updateTeamMember>;
 
@@ -66,7 +66,10 @@ export function changeMember(outer: CallerContext, { params, body }: MemberInput
     const { id, userId } = params;
     await findMember(context, params);
     if (!hasChanges(body)) return;
-    if (body.manager === false) await requireOtherManager(context, id, userId);
+    if (body.manager === false) {
+      await requireOtherManager(context, id, userId);
+      await revokeManagerGrants(context, id, userId);
+    }
     await context.db.update(practiceLinks).set(body).where(staffOf(id, userId));
     await publishAccessChange(context, [`user:${userId}`]);
     await publishChange(context, [`staff:${id}`], 'practice');
@@ -83,18 +86,8 @@ export function removeMember(outer: CallerContext, params: MemberInput['params']
     const asOwner = { role: 'owner', manager: false } as const;
     if (clientId) await db.update(practiceLinks).set(asOwner).where(staffOf(id, userId));
     else await db.delete(practiceLinks).where(staffOf(id, userId));
-    // An unused invitation would let them back in, to the team or to a client's file.
-    await db
-      .delete(invitations)
-      .where(
-        and(
-          eq(invitations.practiceId, id),
-          eq(invitations.email, email),
-          isNull(invitations.usedBy),
-        ),
-      );
     await dropLapsedStaffSessions(context, userId);
     await publishAccessChange(context, [`user:${userId}`]);
-    await replaceCheckinSecret(context, id);
+    await revokeStaffGrants(context, id, { id: userId, email });
   });
 }
