@@ -39,9 +39,13 @@ function unprivilegedUser(): { uid: number; gid: number } | undefined {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** A PostgreSQL of its own on loopback. `settings` are as in postgresql.conf. */
+/**
+ * A PostgreSQL of its own on loopback. `settings` are as in postgresql.conf. It starts empty, or
+ * from a copy of `baseBackup`.
+ */
 export async function startPostgres(
   settings: Record<string, string> = {},
+  baseBackup?: string,
 ): Promise<ThrowawayPostgres> {
   const folder = mkdtempSync(path.join(tmpdir(), 'vetpractice-postgres-'));
   const user = unprivilegedUser();
@@ -66,7 +70,12 @@ export async function startPostgres(
       .map(([name, value]) => `-c ${name}=${value}`)
       .join(' '),
   ];
-  call('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
+  if (baseBackup) {
+    execFileSync('cp', ['-Rp', baseBackup, path.join(folder, 'data')]);
+    if (user) execFileSync('chown', ['-R', `${user.uid}:${user.gid}`, folder]);
+  } else {
+    call('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
+  }
   call('pg_ctl', ...start, 'start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
