@@ -9,10 +9,18 @@ export const emptyBody = z.object({}).default({});
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
+// A phone's contacts and a mail put these around what is copied from them.
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+function withoutInvisible(typed: string): string {
+  return typed.replace(INVISIBLE, '');
+}
+
 /** Typed text, trimmed; it may be empty. */
 export function plainText(max: number): z.ZodString {
   return z
     .string()
+    .overwrite(withoutInvisible)
     .trim()
     .normalize('NFC')
     .max(max)
@@ -37,19 +45,37 @@ export function blankAsNull(
   return z
     .string()
     .nullable()
-    .transform((value) => value?.trim() || null)
+    .transform((value) => withoutInvisible(value ?? '').trim() || null)
     .pipe(schema.nullable());
 }
 
-export const emailSchema = z
-  .string()
-  .trim()
+declare const URL: new (url: string) => { hostname: string };
+
+const INTERNATIONAL_DOMAIN = /@([a-z\d.\-ß-ɏ]{1,253})$/;
+
+/**
+ * `müller.de` and `xn--mller-kva.de` are one domain, and browsers send the second. A phone's `URL`
+ * leaves the first as it is, for the server to convert.
+ */
+function withAsciiDomain(address: string): string {
+  return address.replace(INTERNATIONAL_DOMAIN, (typed, domain: string) => {
+    try {
+      return `@${new URL(`https://${domain}`).hostname}`;
+    } catch {
+      return typed;
+    }
+  });
+}
+
+function isEmail(address: string): boolean {
+  const plain = address.replace(INTERNATIONAL_DOMAIN, (domain) => domain.replace(/[ß-ɏ]/g, 'x'));
+  return z.regexes.email.test(plain);
+}
+
+export const emailSchema = plainText(254)
   .toLowerCase()
-  .max(254)
-  .refine(
-    (value) => z.regexes.email.test(value),
-    because('invalid_email', 'Enter an e-mail address such as name@example.com'),
-  );
+  .overwrite(withAsciiDomain)
+  .refine(isEmail, because('invalid_email', 'Enter an e-mail address such as name@example.com'));
 
 export const phoneSchema = requiredText(40).refine(
   (value) => /^[\d\s+()/.\-‐-―]+$/.test(value) && value.replace(/\D/g, '').length >= 3,
@@ -62,5 +88,5 @@ export type Language = z.infer<typeof languageSchema>;
 
 /** Drops the spaces, dots and hyphens that people put into codes and numbers. */
 export function withoutSeparators(typed: string): string {
-  return typed.replace(/[\s.\-‐-―]/g, '');
+  return withoutInvisible(typed).replace(/[\s.\-‐-―]/g, '');
 }

@@ -16,13 +16,20 @@ export const DAY_MS = 24 * HOUR_MS;
 const inRange = (value: string): boolean => value >= '1900' && value < '2200';
 const outOfRange = because('date_out_of_range', 'Enter a year from 1900 to 2199');
 
-export const instantSchema = z.iso
-  .datetime({ offset: true })
-  .or(z.iso.datetime({ offset: true, precision: -1 }))
+export const instantSchema = z
+  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], {
+    error: 'Give a date, a time and its offset, such as 2027-01-06T09:30:00Z',
+  })
   .refine(inRange, outOfRange)
   .transform((value): Instant => new Date(value).toISOString());
-export const dateSchema = z.iso.date().refine(inRange, outOfRange);
-export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const dateSchema = z.iso
+  .date({ error: 'Give a date that exists, as YYYY-MM-DD', abort: true })
+  .refine(inRange, outOfRange);
+export const timeOfDaySchema = z.iso.time({
+  precision: -1,
+  error: 'Give a time as HH:mm',
+  abort: true,
+});
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
