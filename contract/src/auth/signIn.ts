@@ -31,7 +31,7 @@ export const verifyCode = endpoint({
     email: emailSchema,
     /** The 6 digits, or the long code from a sign-in link. */
     code: requiredText(100).overwrite(withoutSeparators),
-    invitationCode: invitationCodeSchema.optional(),
+    invitationCode: invitationCodeSchema.nullish(),
     name: blankAsNull(personNameSchema).optional(),
     phone: blankAsNull(phoneSchema).optional(),
     language: languageSchema.optional(),

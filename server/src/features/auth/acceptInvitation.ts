@@ -16,7 +16,7 @@ function invalidInvitation(): Refusal {
 export async function findUsableInvitation(
   { db, clock }: Context,
   email: string,
-  code = '',
+  code: string,
 ): Promise<InvitationRow> {
   const [invitation] = await db
     .select()

@@ -45,7 +45,7 @@ async function admit(context: Context, input: SignIn): Promise<string> {
     .where(eq(users.email, input.email))
     .returning();
   if (known && !input.invitationCode) return known.id;
-  const invitation = await findUsableInvitation(context, input.email, input.invitationCode);
+  const invitation = await findUsableInvitation(context, input.email, input.invitationCode ?? '');
   const user = known ?? (await createUser(context, input));
   await acceptInvitation(context, invitation, user);
   return user.id;

@@ -46,6 +46,13 @@ async function registerApi(api: FastifyInstance, parts: HttpParts): Promise<void
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
   });
+  // Many clients call every request JSON, also one without a body.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     // The app sets its clock by this.
