@@ -8,8 +8,9 @@ import { onlyRow } from '../../platform/database/results';
 import { conflict, InvalidField } from '../../platform/refusal';
 import { findClient } from '../auth/clients';
 import { findPatient } from '../pets/findPet';
+import { todayAt } from '../practice/readPractice';
 import { changeInvoice, publishInvoice } from './changeInvoice';
-import { findInvoiceAsStaff, lockInvoice, todayAt } from './findInvoice';
+import { findInvoiceAsStaff, lockInvoice } from './findInvoice';
 import { invoices, type InvoiceRow } from './tables';
 
 type Draft = EndpointInput<typeof createInvoice>['body'];

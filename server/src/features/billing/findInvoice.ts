@@ -1,5 +1,5 @@
 import { CURRENCY, invoiceStateOn, type Invoice } from '@vetpractice/contract/billing';
-import { dateAt, type CalendarDate } from '@vetpractice/contract/time';
+import { dateAt } from '@vetpractice/contract/time';
 import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { isStaffOf } from '../../platform/caller';
@@ -9,7 +9,6 @@ import { zoneOffsets } from '../../platform/zones';
 import { ownerIdColumn } from '../auth/clients';
 import { clients } from '../auth/tables';
 import { pets } from '../pets/tables';
-import { readPractice } from '../practice/readPractice';
 import { practices } from '../practice/tables';
 import { invoices, type Heading, type InvoiceRow } from './tables';
 
@@ -74,8 +73,4 @@ export async function findInvoiceAsStaff(
 export async function lockInvoice({ db }: Context, id: string): Promise<InvoiceRow> {
   const rows = await db.select().from(invoices).where(eq(invoices.id, id)).for('no key update');
   return firstOrNotFound(rows, 'Invoice');
-}
-
-export async function todayAt(context: Context, practiceId: string): Promise<CalendarDate> {
-  return dateAt(context.clock.now(), (await readPractice(context, practiceId)).offsets);
 }

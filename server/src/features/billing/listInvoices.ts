@@ -11,7 +11,8 @@ import { practiceFor } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
 import { keyset } from '../../platform/database/paging';
 import { searchFor } from '../pets/search';
-import { ownSentInvoices, selectInvoices, todayAt } from './findInvoice';
+import { todayAt } from '../practice/readPractice';
+import { ownSentInvoices, selectInvoices } from './findInvoice';
 import { invoiceNumber } from './numbering';
 import { invoices } from './tables';
 

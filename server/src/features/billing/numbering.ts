@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { onlyRow } from '../../platform/database/results';
-import { todayAt } from './findInvoice';
+import { todayAt } from '../practice/readPractice';
 import { invoiceCounters } from './tables';
 
 export function invoiceNumber(year: string, count: number): string {

@@ -118,7 +118,7 @@ export async function writeMove(
   // No move starts from a released state, so this happens once.
   if (isOneOf(state, RELEASED_STATES)) {
     if (row.slotId) await freePlace(context, row.slotId);
-    await removePendingDocuments(context, [row.id]);
+    await removePendingDocuments(context, row.id);
   }
   await mailOwner(context, row, move);
   await publishChange(context, ownerAndStaff(row), 'appointment', row.id);

@@ -5,18 +5,8 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { transact, type Context } from '../../platform/context';
 import { publishChange } from '../../platform/live/publish';
 import type { Job } from '../../platform/outbox/jobs';
-import { readPractice } from '../practice/readPractice';
-import { practices } from '../practice/tables';
+import { lockPractice, readPractice } from '../practice/readPractice';
 import { closures, slots, slotTemplates } from './tables';
-
-/** One change to a practice's hours, slots or closures at a time. */
-export async function lockCalendar({ db }: Context, practiceId: string): Promise<void> {
-  await db
-    .select({ id: practices.id })
-    .from(practices)
-    .where(eq(practices.id, practiceId))
-    .for('no key update');
-}
 
 /** Runs `edit`, then makes the slots match the hours and closures as they are after it. */
 export function editCalendar<C extends Context, Result>(
@@ -25,7 +15,7 @@ export function editCalendar<C extends Context, Result>(
   edit: (context: C) => Promise<Result>,
 ): Promise<Result> {
   return transact(outer, async (context) => {
-    await lockCalendar(context, practiceId);
+    await lockPractice(context, practiceId);
     const result = await edit(context);
     await bringSlotsInStep(context, practiceId);
     return result;

@@ -14,7 +14,7 @@ import { keyset } from '../../platform/database/paging';
 import { onlyRow } from '../../platform/database/results';
 import { publishChange } from '../../platform/live/publish';
 import { conflict, firstOrNotFound } from '../../platform/refusal';
-import { lockCalendar } from './publishSlots';
+import { lockPractice } from '../practice/readPractice';
 import { closures, slots } from './tables';
 
 export function addSingleSlot(
@@ -23,7 +23,7 @@ export function addSingleSlot(
 ): Promise<Slot> {
   const practiceId = practiceFor(outer.caller, 'staff', body.practiceId);
   return transact(outer, async (context) => {
-    await lockCalendar(context, practiceId);
+    await lockPractice(context, practiceId);
     const covering = and(
       eq(closures.practiceId, practiceId),
       gt(closures.end, body.start),

@@ -19,9 +19,6 @@ import { reopenVisit } from './reopenVisit';
 import { recordReceipt, updateWaiting } from './updateVisit';
 import { addPatientWalkIn, addWalkIn } from './walkIns';
 
-/** Keeps the secret out of a browser's cache on disk. */
-const NEVER_STORED = { 'cache-control': 'no-store' };
-
 export const checkinFeature: Feature = {
   routes: [
     route(api.checkIn, (context, { params, body }) => checkIn(context, params.id, body)),
@@ -43,14 +40,10 @@ export const checkinFeature: Feature = {
       addPatientWalkIn(context, params.id, body),
     ),
 
-    route(api.getCheckinSecret, (context, { params }, { reply }) => {
-      reply.headers(NEVER_STORED);
-      return readDisplayed(context, params.id);
-    }),
-    route(api.getDisplayedPractice, (context, _input, { reply }) => {
-      reply.headers(NEVER_STORED);
-      return readDisplayed(context, asDisplay(context).practiceId);
-    }),
+    route(api.getCheckinSecret, (context, { params }) => readDisplayed(context, params.id)),
+    route(api.getDisplayedPractice, (context) =>
+      readDisplayed(context, asDisplay(context).practiceId),
+    ),
     route(api.stopDisplay, (context) => {
       const { sessionId, practiceId } = asDisplay(context);
       return endDisplay(context, sessionId, practiceId);

@@ -13,9 +13,8 @@ import { publishQueueChange, recordMove } from '../booking/makeMove';
 import { findAppointment } from '../booking/readAppointments';
 import { appointments } from '../booking/tables';
 import { createPet } from '../pets/createPet';
-import { findPatient } from '../pets/findPet';
+import { lockPatient } from '../pets/lockPet';
 import { createClient } from '../pets/saveClient';
-import { pets } from '../pets/tables';
 import { readPractice } from '../practice/readPractice';
 import { inProgress } from './readVisits';
 
@@ -86,8 +85,7 @@ export function addPatientWalkIn(
   return transact(outer, async (context) => {
     const { db, clock } = context;
     // Two desks adding the same pet take turns.
-    await db.select({ id: pets.id }).from(pets).where(eq(pets.id, petId)).for('no key update');
-    const pet = await findPatient(context, petId);
+    const pet = await lockPatient(context, petId);
     if (pet.deceasedOn || pet.deletedAt) {
       throw conflict('not_a_patient', 'This pet has died or was removed by its owner');
     }

@@ -1,46 +1,32 @@
-import type { DocumentRequest, DocumentSummary } from '@vetpractice/contract/documents';
-import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { DocumentRequest } from '@vetpractice/contract/documents';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { firstOrNotFound } from '../../platform/refusal';
 import { documents } from './tables';
 
 // These pieces go into other features' statements, so they name their own aliases: d and w.
-const SUMMARY = sql.raw(`'id', d.id, 'appointmentId', d.appointment_id, 'type', w.type,
-  'title', w.title, 'state', d.state`);
-
 const isoText = (column: string): string =>
   `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-const WHOLE = sql`${SUMMARY}, ${sql.raw(`'body', w.body, 'fields', w.fields, 'answers', d.answers,
+const DOCUMENT = sql.raw(`'id', d.id, 'appointmentId', d.appointment_id, 'type', w.type,
+  'title', w.title, 'state', d.state, 'body', w.body, 'fields', w.fields, 'answers', d.answers,
   'signatureUrl', case when d.submitted_at is not null
     then '/api/documents/' || d.id || '/signature' end,
   'submittedAt', ${isoText('d.submitted_at')}, 'signedBy', d.signed_by,
-  'acceptedAt', ${isoText('d.accepted_at')}, 'acceptedBy', d.accepted_by`)}`;
+  'acceptedAt', ${isoText('d.accepted_at')}, 'acceptedBy', d.accepted_by`);
 
-function asJsonList<Item>(keys: SQL, source: string, condition: SQL): SQL<Item[]> {
-  return sql`(select coalesce(json_agg(json_build_object(${keys}) order by d.position, d.id), '[]')
-    from ${sql.identifier(source)} d join document_wordings w on w.id = d.wording_id
-    where ${condition})`;
-}
-
-/** A column with an appointment's whole documents. `source` may name a `sendDocuments` CTE. */
-export function documentsOf(
-  appointmentId: SQLWrapper,
-  source = 'documents',
-): SQL<DocumentRequest[]> {
-  return asJsonList(WHOLE, source, sql`d.appointment_id = ${appointmentId}`);
-}
-
-/** A column with an appointment's documents, without their text: for lists. */
-export function documentSummariesOf(appointmentId: SQLWrapper): SQL<DocumentSummary[]> {
-  return asJsonList(SUMMARY, 'documents', sql`d.appointment_id = ${appointmentId}`);
+/** A column with an appointment's documents. */
+export function documentsOf(appointmentId: SQLWrapper): SQL<DocumentRequest[]> {
+  return sql`(select coalesce(json_agg(json_build_object(${DOCUMENT}) order by d.position, d.id), '[]')
+    from documents d join document_wordings w on w.id = d.wording_id
+    where d.appointment_id = ${appointmentId})`;
 }
 
 /** Checks no access. */
 export async function readDocument({ db }: Context, id: string): Promise<DocumentRequest> {
   const rows = await db
-    .select({ document: sql<DocumentRequest>`json_build_object(${WHOLE})` })
+    .select({ document: sql<DocumentRequest>`json_build_object(${DOCUMENT})` })
     .from(sql`documents d join document_wordings w on w.id = d.wording_id`)
     .where(sql`d.id = ${id}`);
   return firstOrNotFound(rows, 'Document').document;
@@ -59,12 +45,12 @@ export function sendDocuments(source: string): SQL {
     returning *`;
 }
 
-/** For visits that will not take place. What is signed stays. */
+/** For a visit that will not take place. What is signed stays. */
 export async function removePendingDocuments(
   { db }: Context,
-  appointmentIds: string[],
+  appointmentId: string,
 ): Promise<void> {
   await db
     .delete(documents)
-    .where(and(inArray(documents.appointmentId, appointmentIds), eq(documents.state, 'pending')));
+    .where(and(eq(documents.appointmentId, appointmentId), eq(documents.state, 'pending')));
 }

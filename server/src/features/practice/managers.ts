@@ -3,23 +3,19 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { conflict } from '../../platform/refusal';
 import { practiceLinks, users } from '../auth/tables';
-import { practices } from './tables';
+import { lockPractice } from './readPractice';
 
 /**
  * Refuses unless the practice has a manager besides this user. It locks the practice until the
  * transaction ends, so two managers can't remove each other at once.
  */
 export async function requireOtherManager(
-  { db }: Context,
+  context: Context,
   practiceId: string,
   userId: string,
 ): Promise<void> {
-  await db
-    .select({ id: practices.id })
-    .from(practices)
-    .where(eq(practices.id, practiceId))
-    .for('no key update');
-  const others = await db
+  await lockPractice(context, practiceId);
+  const others = await context.db
     .select({ id: users.id })
     .from(practiceLinks)
     .innerJoin(users, eq(users.id, practiceLinks.userId))

@@ -5,7 +5,6 @@ import {
   type createRecord,
   type MedicalRecord,
 } from '@vetpractice/contract/records';
-import { dateAt } from '@vetpractice/contract/time';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { transact, type CallerContext } from '../../platform/context';
@@ -14,7 +13,7 @@ import { ownerAndStaff, publishChange } from '../../platform/live/publish';
 import { InvalidField } from '../../platform/refusal';
 import { attachFile } from '../files/attach';
 import { findPatient } from '../pets/findPet';
-import { readPractice } from '../practice/readPractice';
+import { todayAt } from '../practice/readPractice';
 import { findRecord } from './readRecords';
 import { medicalRecords as records } from './tables';
 
@@ -25,8 +24,7 @@ export function addRecord(
   return transact(outer, async (context) => {
     const { db, clock, caller } = context;
     const pet = await findPatient(context, params.id);
-    const { offsets } = await readPractice(context, pet.practiceId);
-    if (!isRecordDateAllowed(fields.date, dateAt(clock.now(), offsets))) {
+    if (!isRecordDateAllowed(fields.date, await todayAt(context, pet.practiceId))) {
       throw new InvalidField('date', 'record_in_future', 'The date is in the future');
     }
 

@@ -1,10 +1,10 @@
 import type { Pet } from '@vetpractice/contract/pets';
-import { dateAt, type CalendarDate } from '@vetpractice/contract/time';
+import type { CalendarDate } from '@vetpractice/contract/time';
 import { dayProblem, type DayProblem } from '@vetpractice/contract/vaccinations';
 
 import type { Context } from '../../platform/context';
 import { InvalidField } from '../../platform/refusal';
-import { readPractice } from '../practice/readPractice';
+import { todayAt } from '../practice/readPractice';
 
 const MESSAGES: Record<DayProblem, string> = {
   day_in_future: 'This day is in the future',
@@ -19,8 +19,7 @@ export async function checkDay(
   field: string,
   day: CalendarDate | undefined,
 ): Promise<CalendarDate> {
-  const { offsets } = await readPractice(context, pet.practiceId);
-  const today = dateAt(context.clock.now(), offsets);
+  const today = await todayAt(context, pet.practiceId);
   const problem = dayProblem(day ?? today, pet, today);
   if (problem) throw new InvalidField(field, problem, MESSAGES[problem]);
   return day ?? today;

@@ -6,9 +6,9 @@ import { transact, type CallerContext, type Context } from '../../platform/conte
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
 import { InvalidField } from '../../platform/refusal';
 import { cancelFutureAppointments } from '../booking/cancelFuture';
+import { lockPatient } from '../pets/lockPet';
 import { pets } from '../pets/tables';
 import { checkDay } from './checkDay';
-import { lockPatient } from './lockPatient';
 import { vaccinations } from './tables';
 
 async function save(context: Context, pet: Pet, deceasedOn: CalendarDate | null): Promise<Pet> {

@@ -5,8 +5,8 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import { transact, type CallerContext, type Context } from '../../platform/context';
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
+import { lockPatient } from '../pets/lockPet';
 import { checkDay } from './checkDay';
-import { lockPatient } from './lockPatient';
 import { vaccinations } from './tables';
 
 /** The rows of the very same entry, if a retry or a second desk has recorded it already. */

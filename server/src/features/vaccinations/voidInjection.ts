@@ -5,7 +5,7 @@ import { transact, type CallerContext } from '../../platform/context';
 import { onlyRow } from '../../platform/database/results';
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
 import { conflict, firstOrNotFound } from '../../platform/refusal';
-import { lockPatient } from './lockPatient';
+import { lockPatient } from '../pets/lockPet';
 import { recordInjection } from './recordInjection';
 import { vaccinations } from './tables';
 

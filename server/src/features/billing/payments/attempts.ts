@@ -3,8 +3,9 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { transact, type Context } from '../../../platform/context';
 import { onlyRow } from '../../../platform/database/results';
+import { todayAt } from '../../practice/readPractice';
 import { changeInvoice, publishInvoice } from '../changeInvoice';
-import { lockInvoice, todayAt } from '../findInvoice';
+import { lockInvoice } from '../findInvoice';
 import type { Money, ProviderName } from '../providers/provider';
 import { paymentAttempts, type AttemptRow, type InvoiceRow } from '../tables';
 
