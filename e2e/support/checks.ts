@@ -2,21 +2,45 @@ import { expect } from '@playwright/test';
 import type { Locator, Page } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Fails on anything that axe rates serious or critical, and on a page that scrolls sideways. */
-export async function expectAccessible(page: Page) {
+/** Words and controls that reach past the window's sides. Runs in the page. */
+function stickingOut() {
+  const { scrollWidth, clientWidth } = document.documentElement;
+  const mayRunOn = (element: Element | null): boolean => {
+    if (!element) return false;
+    const { overflowX, overflowY, textOverflow } = getComputedStyle(element);
+    const isStrip = overflowX === 'auto' && overflowY === 'hidden';
+    return isStrip || textOverflow === 'ellipsis' || mayRunOn(element.parentElement);
+  };
+  const isOutside = ({ left, right }: DOMRect) => left < -1 || right > clientWidth + 1;
+  const range = document.createRange();
+  const faults = [...document.body.querySelectorAll('*')]
+    .filter((element) => {
+      range.selectNodeContents(element);
+      const box = element.matches('[role], button, input, textarea')
+        ? element.getBoundingClientRect()
+        : element.firstChild?.nodeType === Node.TEXT_NODE && range.getBoundingClientRect();
+      return box && isOutside(box) && element.checkVisibility() && !mayRunOn(element);
+    })
+    .map((element) => `sticks out: ${element.ariaLabel ?? element.textContent?.slice(0, 80)}`);
+  return scrollWidth > clientWidth ? [...faults, 'wider than the window'] : faults;
+}
+
+/** What axe rates serious or critical, and whatever is too wide for the window. */
+export async function findFaults(page: Page) {
   // Evaluated, since the page's content security policy admits no script tag.
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const findFaults = () =>
-    page.evaluate(async () => {
-      const { violations } = await window.axe.run({ resultTypes: ['violations'] });
-      const faults = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
-      const { scrollWidth, clientWidth } = document.documentElement;
-      return scrollWidth > clientWidth ? [...faults, 'wider than the window'] : faults;
-    });
+  const findings = await page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+  });
+  return [...findings, ...(await page.evaluate(stickingOut))];
+}
+
+export async function expectAccessible(page: Page) {
   // Polled, because something that is still fading in has too little contrast.
-  await expect.poll(findFaults, { intervals: [500, 2000] }).toEqual([]);
+  await expect.poll(() => findFaults(page), { intervals: [500, 2000] }).toEqual([]);
 }
 
 /** Cuts the network once the app is stored. The page needs `serviceWorkers: 'allow'`. */

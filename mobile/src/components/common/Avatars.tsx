@@ -32,7 +32,7 @@ export function PersonAvatar({ name, size = 48 }: { name: string; size?: number 
       <Text
         variant={size < 56 ? 'rowTitle' : 'pageTitle'}
         color="deepBlue"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
       >
         {[first, rest.at(-1)].join('').toUpperCase()}
       </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { corner, measure, palette, space, typeScale } from '@/constants';
 
+import { atFontScale } from './fontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -43,7 +44,7 @@ export function SearchBox({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
-        style={styles.input}
+        style={atFontScale(styles.input)}
       />
       {value !== '' && (
         <IconButton

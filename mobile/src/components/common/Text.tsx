@@ -3,6 +3,8 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { type Hue, palette, type TextVariant, typeScale } from '@/constants';
 
+import { atFontScale } from './fontScale';
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Ink, or grey for `secondary` and `caption`, unless given. */
@@ -23,13 +25,16 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[
-        styles.text,
-        styles[variant],
-        { color: palette[color] },
-        centered && styles.centered,
-        style,
-      ]}
+      style={atFontScale(
+        [
+          styles.text,
+          styles[variant],
+          { color: palette[color] },
+          centered && styles.centered,
+          style,
+        ],
+        props.maxFontSizeMultiplier ?? undefined,
+      )}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { palette, space, typeScale } from '@/constants';
 
+import { atFontScale } from '../common/fontScale';
 import { fieldBox, FieldFrame, type FieldProps } from './FieldFrame';
 
 /** The keypad, capitals and autofill that each kind of text wants. */
@@ -68,7 +69,10 @@ export function TextBox({
             setFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, input.multiline && [styles.tall, { minHeight: 24 * (lines + 1) }]]}
+          style={atFontScale([
+            styles.input,
+            input.multiline && [styles.tall, { minHeight: 24 * (lines + 1) }],
+          ])}
           {...KINDS[kind]}
           {...input}
         />
