@@ -1,1 +1,2 @@
 export const createEventInCalendarAsync = jest.fn(async () => ({ action: 'saved' }));
+export const requestCalendarPermissionsAsync = jest.fn(async () => ({ granted: true }));

@@ -1,7 +1,7 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { removeSharedPdfs } from './print/sharedPdfs';
-import { onSignOut } from './session';
+import { onAccessEnd } from './session';
 
 import { startCrashReports } from './crashes/reporter';
 
@@ -10,4 +10,4 @@ void preventAutoHideAsync();
 
 void startCrashReports();
 
-onSignOut(removeSharedPdfs);
+onAccessEnd(removeSharedPdfs);

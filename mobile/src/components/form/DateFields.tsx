@@ -1,10 +1,11 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import { dateAt } from '@vetpractice/contract/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { measure, space } from '@/constants';
+import { useStableCallback } from '@/hooks';
 import { useFormat } from '@/hooks/useFormat';
 import { deviceOffsets, now } from '@/utils/clock';
 
@@ -41,6 +42,11 @@ function PickerField({ mode, ...frame }: FieldProps & { mode: 'date' | 'time' })
   const { icon, prompt, initial, toDate, fromDate } = MODES[mode];
   const text = value && mode === 'date' ? format.date(value) : value;
   const shown = value || initial();
+  // A new function makes Android's open dialog jump back to `shown`.
+  const onPicked = useStableCallback(({ type }: DateTimePickerEvent, date?: Date) => {
+    if (IS_DIALOG) setOpen(false);
+    if (type === 'set' && date) onChange(fromDate(date));
+  });
 
   return (
     <FieldFrame {...frame} error={error}>
@@ -77,10 +83,7 @@ function PickerField({ mode, ...frame }: FieldProps & { mode: 'date' | 'time' })
           locale={format.language === 'de' ? 'de-DE' : 'en-GB'}
           timeZoneName="UTC"
           value={toDate(shown)}
-          onChange={({ type }, date) => {
-            if (IS_DIALOG) setOpen(false);
-            if (type === 'set' && date) onChange(fromDate(date));
-          }}
+          onChange={onPicked}
         />
       )}
       {open && !IS_DIALOG && (

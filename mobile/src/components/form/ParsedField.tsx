@@ -11,8 +11,11 @@ interface ParsedFieldProps<Value> extends TextFieldProps {
   show: (value: Value) => string;
 }
 
+/** No schema takes it. Without it an ambiguous "1.000" would pass as the decimal 1. */
+const UNREADABLE = '?';
+
 /**
- * Holds what the text means, not the text. Text that can't be read goes into the form as it is, so
+ * Holds what the text means, not the text. Text that can't be read goes into the form marked, so
  * that the schema refuses it, and the field then names the cause.
  */
 export function ParsedField<Value>({
@@ -28,7 +31,7 @@ export function ParsedField<Value>({
 
   const change = (text: string): void => {
     const parsed = text.trim() ? parse(text) : undefined;
-    const next = parsed ? (parsed.value ?? text) : props.optional ? null : '';
+    const next = parsed ? (parsed.value ?? text + UNREADABLE) : props.optional ? null : '';
     setTyped({ text, value: next, problem: parsed?.error });
     setLeft(false);
     onChange(next);

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { corner, floatShadow, measure, palette, space } from '@/constants';
+import { onSignOut } from '@/services/session';
 
 import { Button, Text } from '../common';
 import { Scrim } from './Scrim';
@@ -19,6 +20,9 @@ interface Question {
 const useOpenQuestion = create<{ open?: Question & { answer: (yes: boolean) => void } }>(
   () => ({}),
 );
+
+// It may name a patient, and would stay open over Welcome.
+onSignOut(() => useOpenQuestion.getState().open?.answer(false));
 
 /** Asks in a dialog, and resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {

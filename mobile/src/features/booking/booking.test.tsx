@@ -1,6 +1,7 @@
 import { listAppointments } from '@vetpractice/contract/booking';
 import { createPet } from '@vetpractice/contract/pets';
-import { createEventInCalendarAsync } from 'expo-calendar';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar';
+import { Platform } from 'react-native';
 
 import { publishSlot } from '../../../../server/test/fixtures/booking';
 import { fill, openApp, press, restartApp, screen, waitFor, world } from '../../../test/app';
@@ -21,6 +22,7 @@ test("a draft outlasts a restart, and the booked visit goes into the phone's cal
   await press(/Vaccination/, 'radio');
   await press('10:00', 'radio');
   await press('Confirm booking');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue('16.7');
   await press(/Add to calendar/);
 
   await waitFor(() =>
@@ -32,6 +34,7 @@ test("a draft outlasts a restart, and the booked visit goes into the phone's cal
       }),
     ),
   );
+  expect(requestCalendarPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
   expect((await owner.call(listAppointments, { query: {} })).items).toMatchObject([
     { reason: 'Vaccination', note: 'Afraid of needles' },
   ]);

@@ -40,9 +40,9 @@ async function patient() {
 
 test('Acceptance check 10: offline, a viewed X-ray shows with its stamp and booking is off', async () => {
   const { manager, owner, id, params } = await patient();
-  disk.set('file:///picked/hip.png', ONE_PIXEL_PNG);
+  disk.set('file:///cache/DocumentPicker/hip.png', ONE_PIXEL_PNG);
   getDocumentAsync.mockResolvedValueOnce({
-    assets: [{ uri: 'file:///picked/hip.png', name: 'hip.png' }],
+    assets: [{ uri: 'file:///cache/DocumentPicker/hip.png', name: 'hip.png' }],
   });
   createUploadTask.mockImplementation((_url, uri, { headers }) => ({
     cancelAsync: async () => undefined,
@@ -56,14 +56,21 @@ test('Acceptance check 10: offline, a viewed X-ray shows with its stamp and book
       return { status, body: bytes.toString() };
     },
   }));
+  createUploadTask.mockReturnValueOnce({
+    cancelAsync: async () => undefined,
+    uploadAsync: async () => ({ status: 502, body: '<html>Bad Gateway</html>' }),
+  });
   await openApp(manager, `/staff/pet/${id}?tab=file`);
   await press('Add record');
   await press('X-ray', 'radio');
   await fill('Title', 'Left hip');
   await press('Choose a file');
+  await screen.findByText("You're offline");
+  await press('Try again');
   await screen.findByText('Uploaded');
   await press('Save');
   await screen.findByRole('button', { name: /Left hip/ });
+  await waitFor(() => expect([...disk.keys()]).toEqual([]));
   const [record] = (await owner.call(listRecords, { params, query: {} })).items;
 
   await openApp(owner, `/pet/${id}`);

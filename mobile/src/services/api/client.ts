@@ -55,7 +55,14 @@ export async function sendRequest({
       if (isCancel(error)) throw error;
       return null;
     });
+  return requireSuccess(response, token);
+}
 
+/** `response` is null where the server was not reached. Throws as `sendRequest` does. */
+export async function requireSuccess<Reply extends { status: number; data: unknown }>(
+  response: Reply | null,
+  token: string | null | undefined,
+): Promise<Reply> {
   const refusal =
     response && response.status >= 400 ? errorSchema.safeParse(response.data).data : undefined;
   const reached = response !== null && !(GATEWAY_STATUSES.includes(response.status) && !refusal);

@@ -1,4 +1,4 @@
-import { onSignOut } from '../session';
+import { onAccessEnd } from '../session';
 import type { Printout } from './printout';
 
 const FRAME_ID = 'printout';
@@ -7,7 +7,7 @@ function removeFrame(): void {
   document.getElementById(FRAME_ID)?.remove();
 }
 
-onSignOut(removeFrame);
+onAccessEnd(removeFrame);
 
 /** expo-print would print the app's own page, so the document goes into a frame of its own. */
 export async function sharePdf({ title, page }: Printout): Promise<void> {

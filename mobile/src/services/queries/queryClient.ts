@@ -1,9 +1,8 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { Subject } from '@vetpractice/contract/api';
-import type { User } from '@vetpractice/contract/auth';
 
 import { RequestFailure } from '../api';
-import { staffLinks, useSession } from '../session';
+import { hasLostAccess, useSession } from '../session';
 import { dropAllReads, dropRead, saveRead } from './storedReads';
 
 export interface ReadMeta extends Record<string, unknown> {
@@ -48,20 +47,10 @@ queryCache.subscribe((event) => {
   if (meta?.persist) void saveRead(queryHash, { data: state.data, updatedAt: state.dataUpdatedAt });
 });
 
-/** The practices a user works at, and the client records that are theirs. */
-function reachOf(user: User): string[] {
-  return [
-    ...staffLinks(user).map((link) => link.practiceId),
-    ...user.links.flatMap((link) => link.clientId ?? []),
-  ];
-}
-
 useSession.subscribe(({ user }, { user: before }) => {
   if (!before || user === before) return;
   if (user?.id !== before.id) return queryClient.clear();
-  // Removed from a team, or detached from a client: what was read then is no longer theirs.
-  const reach = reachOf(user);
-  if (reachOf(before).some((id) => !reach.includes(id))) {
+  if (hasLostAccess(before, user)) {
     void dropAllReads().then(() =>
       queryClient.resetQueries({ predicate: (query) => query.meta !== undefined }),
     );

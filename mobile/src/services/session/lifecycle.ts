@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { i18n } from '@/locales';
 
 import { secrets } from '../secrets';
-import { canUseMode, NO_SESSION, useSession } from './store';
+import { canUseMode, hasLostAccess, NO_SESSION, useSession } from './store';
 import { wipeUserStorage } from './userStorage';
 
 const TOKEN_KEY = 'token';
@@ -19,13 +19,30 @@ const storedSessionSchema = z.object({
 });
 
 type CleanUp = (userId: string) => unknown;
-const cleanUps = new Set<CleanUp>();
+const atSignOut = new Set<CleanUp>([wipeUserStorage]);
+const atLostAccess = new Set<CleanUp>();
 
 /** Runs `cleanUp` at sign-out and after a 401, for whatever a feature keeps outside `userStorage`. */
-export function onSignOut(cleanUp: CleanUp): () => void {
-  cleanUps.add(cleanUp);
-  return () => void cleanUps.delete(cleanUp);
+export function onSignOut(cleanUp: CleanUp): void {
+  atSignOut.add(cleanUp);
 }
+
+/** As `onSignOut`, and also when the user is removed from a team or detached from a client. */
+export function onAccessEnd(cleanUp: CleanUp): void {
+  atSignOut.add(cleanUp);
+  atLostAccess.add(cleanUp);
+}
+
+/** One step's failure must not leave the other data behind. */
+async function runAll(steps: Iterable<CleanUp>, userId: string): Promise<void> {
+  await Promise.allSettled([...steps].map(async (step) => step(userId)));
+}
+
+useSession.subscribe(({ user }, { user: before }) => {
+  if (user && user.id === before?.id && hasLostAccess(before, user)) {
+    void runAll(atLostAccess, user.id);
+  }
+});
 
 useSession.subscribe(({ user, mode, staffPracticeId }) => {
   if (!user) return;
@@ -44,7 +61,15 @@ export async function restoreSession(): Promise<void> {
   useSession.setState({ known: true, ...(token && stored ? { token, ...stored } : NO_SESSION) });
 }
 
+/** A user whose token the device has lost was never signed out, so their data is still here. */
+async function forgetPreviousUser(next: User): Promise<void> {
+  const stored: unknown = JSON.parse((await AsyncStorage.getItem(SESSION_KEY)) ?? 'null');
+  const id = (stored as { user: User } | null)?.user.id;
+  if (id && id !== next.id) await runAll(atSignOut, id);
+}
+
 export async function startSession(token: string, user: User): Promise<void> {
+  await forgetPreviousUser(user);
   await secrets.write(TOKEN_KEY, token);
   const mode = canUseMode(user, 'staff') ? 'staff' : 'owner';
   useSession.setState({ known: true, token, user, mode, leftByChoice: false });
@@ -61,8 +86,5 @@ export async function endSession(leftByChoice = false): Promise<void> {
     if ((await secrets.read(TOKEN_KEY)) !== token) return;
     await Promise.all([secrets.remove(TOKEN_KEY), AsyncStorage.removeItem(SESSION_KEY)]);
   };
-  // One step's failure must not leave the other data behind.
-  await Promise.allSettled(
-    [forgetSignIn, wipeUserStorage, ...cleanUps].map(async (step) => step(user.id)),
-  );
+  await runAll([forgetSignIn, ...atSignOut], user.id);
 }

@@ -42,6 +42,20 @@ export function canUseMode(user: User, mode: Mode): boolean {
   return mode === 'staff' ? isStaff : !isStaff || ownerLinks(user).length > 0;
 }
 
+/** The practices a user works at, and the client records that are theirs. */
+function reachOf(user: User): string[] {
+  return [
+    ...staffLinks(user).map((link) => link.practiceId),
+    ...user.links.flatMap((link) => link.clientId ?? []),
+  ];
+}
+
+/** Removed from a team, or detached from a client: what was read then is no longer theirs. */
+export function hasLostAccess(before: User, after: User): boolean {
+  const reach = reachOf(after);
+  return reachOf(before).some((id) => !reach.includes(id));
+}
+
 export function currentStaffLink({ user, staffPracticeId }: Session): PracticeLink | undefined {
   const links = user ? staffLinks(user) : [];
   return links.find((link) => link.practiceId === staffPracticeId) ?? links[0];

@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import { UNTIL_LOADED } from '../hooks/useOpenedFile';
-import { keepCopy, photoCopyName } from '../services/keptFiles';
+import { copyQuery, photoCopyName } from '../services/keptFiles';
 
 export function Photo({ uri }: { uri: string }): ReactElement {
   return <Image aria-hidden testID="photo" source={{ uri }} style={styles.photo} />;
@@ -11,12 +10,7 @@ export function Photo({ uri }: { uri: string }): ReactElement {
 
 /** Fills its parent with a pet's photo, once that is on the device. */
 export function StoredPhoto({ url }: { url: string }): ReactElement | null {
-  const name = photoCopyName(url);
-  const { data: uri } = useQuery({
-    ...UNTIL_LOADED,
-    queryKey: ['copy', name],
-    queryFn: () => keepCopy(name, url),
-  });
+  const { data: uri } = useQuery(copyQuery(photoCopyName(url), url));
   return uri ? <Photo uri={uri} /> : null;
 }
 

@@ -5,12 +5,15 @@ import { useMode } from '@/hooks';
 import { RequestFailure } from '@/services/api';
 
 import { fileLink } from '../services/fileLink';
-import { copyName, dropCopies, findCopy, keepCopy, type PetFile } from '../services/keptFiles';
-
-/** A stored file never changes, so only a failed read is tried again. */
-export const UNTIL_LOADED = {
-  staleTime: ({ state }: { state: { data: unknown } }) => (state.data ? ('static' as const) : 0),
-};
+import {
+  copyName,
+  copyQuery,
+  dropCopies,
+  findCopy,
+  keepCopy,
+  UNTIL_LOADED,
+  type PetFile,
+} from '../services/keptFiles';
 
 /** A video plays while it arrives. So does anything else where the device has no room for it. */
 async function addressOf(file: PetFile): Promise<string> {
@@ -34,16 +37,15 @@ interface OpenedFile {
 export function useOpenedFile(file: PetFile): OpenedFile {
   const name = copyName(file);
   const keeps = useMode() === 'owner';
-  const options = { ...UNTIL_LOADED, gcTime: 0 };
   const address = useQuery({
-    ...options,
+    ...UNTIL_LOADED,
+    gcTime: 0,
     queryKey: ['file', name],
     queryFn: () => addressOf(file),
   });
   const copy = useQuery({
-    ...options,
-    queryKey: ['copy', name],
-    queryFn: () => keepCopy(name, file.fileUrl),
+    ...copyQuery(name, file.fileUrl),
+    gcTime: 0,
     enabled: keeps && address.isSuccess,
   });
   useEffect(() => (keeps ? undefined : () => dropCopies((each) => each === name)), [keeps, name]);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBinding } from '@/components/form';
 import { RequestFailure, errorCodeText, errorText } from '@/services/api';
 
+import { discardPicked } from '../services/pickers';
 import { sendUpload } from '../services/sendUpload';
 import type { FilePicker, FileSource, PickedFile } from '../services/types';
 
@@ -35,6 +36,8 @@ export function useUploadField(picker: FilePicker): UploadField {
   const [attempt, setAttempt] = useState<Attempt>({});
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
+  const pickedUri = attempt.file?.uri;
+  useEffect(() => (pickedUri ? () => discardPicked(pickedUri) : undefined), [pickedUri]);
 
   async function send(file: PickedFile): Promise<void> {
     running.current?.abort();

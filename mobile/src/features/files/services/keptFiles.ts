@@ -1,6 +1,8 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
 import { fileIdOf, type FileType } from '@vetpractice/contract/files';
 
-import { onSignOut, useSession } from '@/services/session';
+import { queryClient } from '@/services/queries';
+import { onAccessEnd, useSession } from '@/services/session';
 
 import { shelfOf } from './shelf';
 import type { FileShelf } from './types';
@@ -50,12 +52,31 @@ export async function keepCopy(name: string, fileUrl: string): Promise<string | 
   return findCopy(name);
 }
 
+const COPY_KEY = 'copy';
+
+/** A stored file never changes, so only a failed read is tried again. */
+export const UNTIL_LOADED = {
+  staleTime: ({ state }: { state: { data: unknown } }) => (state.data ? ('static' as const) : 0),
+};
+
+/** `keepCopy`, for `useQuery`. */
+export function copyQuery(name: string, fileUrl: string): UseQueryOptions<string | null> {
+  return { ...UNTIL_LOADED, queryKey: [COPY_KEY, name], queryFn: () => keepCopy(name, fileUrl) };
+}
+
 /** A copy that can't be removed now goes at the next try, or at sign-out. */
 export function dropCopies(unwanted: (name: string) => boolean): void {
   const shelf = ownShelf();
   const drop = (names: string[]): unknown =>
     Promise.all(names.filter(unwanted).map((name) => shelf?.remove(name)));
   void Promise.allSettled([shelf?.names().then(drop)]);
+  queryClient.removeQueries({
+    queryKey: [COPY_KEY],
+    predicate: ({ queryKey }) => unwanted(String(queryKey[1])),
+  });
 }
 
-onSignOut((userId) => shelfOf(userId).wipe());
+onAccessEnd(async (userId) => {
+  await shelfOf(userId).wipe();
+  await queryClient.resetQueries({ queryKey: [COPY_KEY] });
+});

@@ -1,5 +1,6 @@
 import { fileTypeSchema, PET_PHOTO_SIDE } from '@vetpractice/contract/files';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -8,6 +9,13 @@ import { RequestFailure } from '@/services/api';
 import type { FilePicker, FileSource, PickedFile } from './types';
 
 const JPEG_QUALITY = 0.92;
+
+/** The system's pickers hand over a copy in the cache, which would outlast a sign-out. */
+export function discardPicked(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const copy = new File(uri);
+  if (copy.exists) copy.delete();
+}
 
 async function pickMedia(
   source: FileSource,
@@ -29,6 +37,7 @@ async function toJpeg(asset: ImagePicker.ImagePickerAsset, width?: number): Prom
   if (width && width < asset.width) editor.resize({ width });
   const image = await editor.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  discardPicked(asset.uri);
   return { uri, name: `${(asset.fileName ?? 'photo').replace(/\.\w+$/, '')}.jpg` };
 }
 

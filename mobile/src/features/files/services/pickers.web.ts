@@ -3,6 +3,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FilePicker } from './types';
 
+export function discardPicked(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 /** A phone's browser offers its camera and photos in the same dialog. */
 function dialogFor(type: string[]): FilePicker['pick'] {
   return async () => {

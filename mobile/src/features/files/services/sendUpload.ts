@@ -1,11 +1,10 @@
-import { errorSchema } from '@vetpractice/contract/api';
 import { uploadedFileSchema, uploadFile, type UploadedFile } from '@vetpractice/contract/files';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { createUploadTask, FileSystemUploadType } from 'expo-file-system/legacy';
 
-import { RequestFailure, offlineError, serverOrigin } from '@/services/api';
-import { endSession, useSession } from '@/services/session';
+import { requireSuccess, serverOrigin } from '@/services/api';
+import { useSession } from '@/services/session';
 
 import type { PickedFile, UploadOptions } from './types';
 
@@ -32,6 +31,15 @@ async function writeMultipart(source: File, body: File, boundary: string): Promi
   }
 }
 
+/** A proxy in front of the server refuses in HTML. */
+function jsonIn(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return undefined;
+  }
+}
+
 export async function sendUpload(
   { uri }: PickedFile,
   { signal, onProgress }: UploadOptions,
@@ -54,12 +62,11 @@ export async function sendUpload(
   signal.addEventListener('abort', () => void task.cancelAsync());
   try {
     await writeMultipart(new File(uri), body, boundary);
-    const response = await task.uploadAsync().catch(() => undefined);
-    if (!response) throw offlineError();
-    const reply: unknown = JSON.parse(response.body);
-    if (response.status < 400) return uploadedFileSchema.parse(reply);
-    if (response.status === 401 && token === useSession.getState().token) await endSession();
-    throw new RequestFailure(response.status, errorSchema.parse(reply));
+    // A task that is cancelled before it starts would still run.
+    const response = signal.aborted ? undefined : await task.uploadAsync().catch(() => undefined);
+    if (signal.aborted) throw new Error('The upload was cancelled');
+    const reply = response ? { status: response.status, data: jsonIn(response.body) } : null;
+    return uploadedFileSchema.parse((await requireSuccess(reply, token)).data);
   } finally {
     if (body.exists) body.delete();
   }

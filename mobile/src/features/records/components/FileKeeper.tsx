@@ -2,7 +2,7 @@ import { getHome } from '@vetpractice/contract/home';
 import { useEffect, type ReactNode } from 'react';
 
 import { copyName, dropCopies, photoCopyName } from '@/features/files/services/keptFiles';
-import { useRead } from '@/hooks';
+import { useMode, useRead } from '@/hooks';
 
 import { usePetFile } from '../hooks/usePetFile';
 
@@ -25,14 +25,16 @@ function PetFileKeeper({ petId }: { petId: string }): null {
 export function FileKeeper(): ReactNode {
   const { data, isSuccess, isFetching } = useRead(getHome);
   const pets = data?.pets;
+  // At work the shelf also holds the patients' photos and the file that is open.
+  const sweeps = useMode() === 'owner' && isSuccess && !isFetching;
 
   useEffect(() => {
-    if (!pets || !isSuccess || isFetching) return;
+    if (!pets || !sweeps) return;
     const wanted = pets.flatMap(({ id, photoUrl }) =>
       photoUrl ? [id, photoCopyName(photoUrl)] : id,
     );
     dropCopies((name) => !wanted.some((start) => name.startsWith(start)));
-  }, [pets, isSuccess, isFetching]);
+  }, [pets, sweeps]);
 
   return pets?.map(({ id }) => <PetFileKeeper key={id} petId={id} />);
 }

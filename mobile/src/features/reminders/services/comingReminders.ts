@@ -1,7 +1,7 @@
 import type { Reminder } from '@vetpractice/contract/reminders';
 import { create } from 'zustand';
 
-import { onSignOut } from '@/services/session';
+import { onAccessEnd } from '@/services/session';
 
 import type { ReminderText } from './describeReminder';
 
@@ -10,4 +10,4 @@ export type ComingReminder = Reminder & ReminderText;
 /** What the last sync planned; undefined before the first. */
 export const usePlannedReminders = create<{ reminders?: ComingReminder[] }>(() => ({}));
 
-onSignOut(() => usePlannedReminders.setState({ reminders: undefined }));
+onAccessEnd(() => usePlannedReminders.setState({ reminders: undefined }));

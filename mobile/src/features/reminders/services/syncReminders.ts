@@ -48,7 +48,7 @@ async function reschedule(reminders: ComingReminder[], isCurrent: () => boolean)
 
 async function run(sync: Sync): Promise<void> {
   const { user, home, planItems, settings } = sync;
-  const isCurrent = (): boolean => latest === sync && useSession.getState().user?.id === user.id;
+  const isCurrent = (): boolean => latest === sync && useSession.getState().user === user;
   const stored = (await userStorage.read<DoseInstants>(DOSE_INSTANTS)) ?? {};
   if (!isCurrent()) return;
 
