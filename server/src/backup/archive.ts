@@ -1,6 +1,3 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import path from 'node:path';
-
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -36,23 +33,13 @@ export async function tableNames(db: Db): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
-export async function holdsPractice(db: Db): Promise<boolean> {
-  if (!(await tableNames(db)).includes('practices')) return false;
-  return (await db.execute(sql`select 1 from practices limit 1`)).rows.length > 0;
+export async function hasRows(db: Db, table: string): Promise<boolean> {
+  const { rows } = await db.execute(sql`select 1 from ${sql.identifier(table)} limit 1`);
+  return rows.length > 0;
 }
 
-/** In the data folder, since the system's temporary folder may be small or shared. */
-export async function withScratch<Result>(
-  dataDir: string,
-  work: (folder: string) => Promise<Result>,
-): Promise<Result> {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const folder = await mkdtemp(path.join(dataDir, 'scratch-'));
-  try {
-    return await work(folder);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+export async function holdsPractice(db: Db): Promise<boolean> {
+  return (await tableNames(db)).includes('practices') && hasRows(db, 'practices');
 }
 
 /** Reports about twenty times on the way to `total`. */

@@ -5,12 +5,24 @@ import { HOUR_MS, wallClock } from '@vetpractice/contract/time';
 import { sql } from 'drizzle-orm';
 
 import { practices } from '../features/practice/tables';
+import { PARTIAL_SUFFIX } from '../platform/disk';
 import type { Job } from '../platform/outbox/jobs';
 import { zoneOffsets } from '../platform/zones';
 import { writeBackup } from './writeBackup';
 
 const NIGHT_BEGINS = '02:00';
-const NIGHTLY_NAME = /^nightly-\d{4}-\d\d-\d\d\.tar\.gz$/;
+const NIGHTLY_NAME = /^nightly-\d{4}-\d\d-\d\d\.tar\.gz(\.part)?$/;
+
+/** Oldest first. One that a crash cut short is deleted. */
+async function wholeBackups(folder: string): Promise<string[]> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const whole: string[] = [];
+  for (const name of (await readdir(folder)).filter((name) => NIGHTLY_NAME.test(name))) {
+    if (name.endsWith(PARTIAL_SUFFIX)) await rm(path.join(folder, name));
+    else whole.push(name);
+  }
+  return whole.sort();
+}
 
 /**
  * For the embedded database, which has no autovacuum and which no other process can back up.
@@ -25,8 +37,7 @@ export const nightlyUpkeep: Job = {
     if (!first) return;
     const { date, time } = wallClock(clock.now(), zoneOffsets(first.timezone));
     const folder = path.join(settings.dataDir, 'backups');
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    const kept = (await readdir(folder)).filter((name) => NIGHTLY_NAME.test(name)).sort();
+    const kept = await wholeBackups(folder);
     const name = `nightly-${date}.tar.gz`;
     if (time < NIGHT_BEGINS || kept.includes(name)) return;
 

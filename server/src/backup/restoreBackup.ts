@@ -1,5 +1,5 @@
 import { constants, createReadStream } from 'node:fs';
-import { copyFile, open } from 'node:fs/promises';
+import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -8,10 +8,12 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { migrate } from '../platform/database/migrate';
 import type { Db } from '../platform/database/types';
+import { syncToDisk } from '../platform/disk';
 import { SetupError } from '../platform/refusal';
 import { filesDir } from '../platform/settings';
 import {
   fileCounter,
+  hasRows,
   holdsPractice,
   ROWS_A_BATCH,
   tableEntry,
@@ -19,6 +21,9 @@ import {
   type Progress,
 } from './archive';
 import type { Unpacked } from './unpack';
+
+/** By a server that was started before the restore, and has no practice. */
+const FILLED_BY_IDLE_SERVER = ['outbox', 'rate_counters', 'sign_in_codes'];
 
 /** Rows arrive table by table, so the keys between tables are checked once all are in. */
 async function withoutForeignKeys(db: Db, load: () => Promise<void>): Promise<void> {
@@ -60,48 +65,71 @@ async function loadTable(db: Db, table: string, file: string): Promise<number> {
   return count;
 }
 
-async function copyToDisk(from: string, to: string): Promise<void> {
-  await copyFile(from, to, constants.COPYFILE_FICLONE);
-  const copy = await open(to, 'r+');
-  await copy.sync().finally(() => copy.close());
+/** The tables are dropped next, so nothing may be in them that anybody would miss. */
+async function refuseUnlessEmpty(db: Db): Promise<void> {
+  if (await holdsPractice(db)) {
+    throw new SetupError('This database already holds a practice: restore into an empty one.');
+  }
+  for (const table of await tableNames(db)) {
+    if (!FILLED_BY_IDLE_SERVER.includes(table) && (await hasRows(db, table))) {
+      throw new SetupError(`This database has data in ${table}: restore into an empty one.`);
+    }
+  }
+}
+
+/** Fills the empty tables of the archive's own release. */
+export async function loadRows(
+  db: Db,
+  { folder, manifest }: Unpacked,
+  progress: Progress,
+): Promise<void> {
+  const known = await tableNames(db);
+  await withoutForeignKeys(db, async () => {
+    for (const [table, expected] of Object.entries(manifest.rowCounts)) {
+      if (!known.includes(table)) {
+        progress(`${table}: left out, as it is not a table of vetpractice`);
+        continue;
+      }
+      const count = await loadTable(db, table, path.join(folder, tableEntry(table)));
+      if (count !== expected) throw new SetupError('The archive is damaged; nothing was changed.');
+      progress(`${table}: ${count} rows`);
+    }
+  });
+}
+
+async function copyFiles(
+  { folder, files }: Unpacked,
+  into: string,
+  progress: Progress,
+): Promise<void> {
+  const countFile = fileCounter(files.length, progress);
+  for (const name of files) {
+    const copy = path.join(into, name);
+    await copyFile(path.join(folder, 'files', name), copy, constants.COPYFILE_FICLONE);
+    await syncToDisk(copy);
+    countFile();
+  }
+  await syncToDisk(into);
 }
 
 /** The rows commit last, so a restore that is cut short can simply be run again. */
 export async function restoreBackup(
   context: Context,
-  { folder, manifest, files }: Unpacked,
+  unpacked: Unpacked,
   progress: Progress,
 ): Promise<void> {
   await context.db.transaction(async (db) => {
-    if (await holdsPractice(db)) {
-      throw new SetupError('This database already holds a practice: restore into an empty one.');
-    }
+    await refuseUnlessEmpty(db);
     // The archive may be from an earlier release, and its rows need that release's tables.
     // Only tables are dropped, so a migration creates anything else with OR REPLACE.
     await migrate(db);
     for (const table of [...(await tableNames(db)), 'schema_migrations']) {
       await db.execute(sql`drop table ${sql.identifier(table)} cascade`);
     }
-    await migrate(db, manifest.schemaVersion);
-
-    await withoutForeignKeys(db, async () => {
-      for (const [table, expected] of Object.entries(manifest.rowCounts)) {
-        const count = await loadTable(db, table, path.join(folder, tableEntry(table)));
-        if (count !== expected)
-          throw new SetupError('The archive is damaged; nothing was changed.');
-        progress(`${table}: ${count} rows`);
-      }
-    });
+    await migrate(db, unpacked.manifest.schemaVersion);
+    await loadRows(db, unpacked, progress);
     await migrate(db);
-
-    const countFile = fileCounter(files.length, progress);
-    for (const name of files) {
-      await copyToDisk(
-        path.join(folder, 'files', name),
-        path.join(filesDir(context.settings), name),
-      );
-      countFile();
-    }
+    await copyFiles(unpacked, filesDir(context.settings), progress);
   });
   await context.db.execute(sql`analyze`);
 }

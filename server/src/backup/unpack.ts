@@ -9,14 +9,8 @@ import { extract } from 'tar';
 
 import { knownMigrations } from '../platform/database/migrate';
 import { SetupError } from '../platform/refusal';
-import {
-  ARCHIVE_FORMAT,
-  MANIFEST,
-  manifestSchema,
-  tableEntry,
-  withScratch,
-  type Manifest,
-} from './archive';
+import { withScratch } from '../platform/scratch';
+import { ARCHIVE_FORMAT, MANIFEST, manifestSchema, tableEntry, type Manifest } from './archive';
 
 export interface Unpacked {
   folder: string;

@@ -11,7 +11,9 @@ import { create } from 'tar';
 import type { Context } from '../platform/context';
 import { schemaVersion } from '../platform/database/migrate';
 import type { Db } from '../platform/database/types';
+import { PARTIAL_SUFFIX, syncToDisk } from '../platform/disk';
 import { SetupError } from '../platform/refusal';
+import { withScratch } from '../platform/scratch';
 import { filesDir } from '../platform/settings';
 import {
   ARCHIVE_FORMAT,
@@ -21,12 +23,9 @@ import {
   ROWS_A_BATCH,
   tableEntry,
   tableNames,
-  withScratch,
   type Manifest,
   type Progress,
 } from './archive';
-
-const PACK_TRIES = 3;
 
 async function copyTable(db: Db, table: string, file: string): Promise<number> {
   await writeFile(file, '');
@@ -72,7 +71,7 @@ async function pack(
   file: string,
   progress: Progress,
 ): Promise<void> {
-  // Stored files never change, so a listing made after the rows has every file that they name.
+  // Stored files never change and none is swept meanwhile, so this has all that the rows name.
   const names = await readdir(path.join(folder, 'files'));
   const files = names
     .filter((name) => idSchema.safeParse(name).success)
@@ -92,7 +91,7 @@ async function pack(
     },
     [MANIFEST, ...Object.keys(described.rowCounts).map(tableEntry), ...files],
   );
-  const unfinished = `${file}.part`;
+  const unfinished = file + PARTIAL_SUFFIX;
   try {
     await pipeline(
       tar,
@@ -100,6 +99,7 @@ async function pack(
       createWriteStream(unfinished, { mode: 0o600, flush: true }),
     );
     await rename(unfinished, file);
+    await syncToDisk(path.dirname(file));
   } finally {
     await rm(unfinished, { force: true });
   }
@@ -117,15 +117,8 @@ export async function writeBackup(
     const rows = await copyRows(db, folder, progress);
     await symlink(filesDir(settings), path.join(folder, 'files'), 'junction');
     const described = { format: ARCHIVE_FORMAT, createdAt: clock.now(), ...rows };
-    for (let tries = 1; ; tries += 1) {
-      try {
-        return await pack(folder, described, file, progress);
-      } catch (error) {
-        // A running server may sweep an unused upload away in the meantime.
-        const { code, path: missing, message } = error as NodeJS.ErrnoException;
-        if (code === 'ENOENT' && missing?.startsWith(folder) && tries < PACK_TRIES) continue;
-        throw new SetupError(`The backup ${file} was not written: ${message}.`);
-      }
-    }
+    await pack(folder, described, file, progress).catch(({ message }: Error) => {
+      throw new SetupError(`The backup ${file} was not written: ${message}.`);
+    });
   });
 }

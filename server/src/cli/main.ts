@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { DrizzleQueryError } from 'drizzle-orm';
 
 import manifest from '../../../package.json';
 import { Refusal, SetupError } from '../platform/refusal';
@@ -31,9 +32,16 @@ const program = new Command('vetpractice')
   .addCommand(restoreCommand)
   .addHelpText('after', SETTINGS_HELP);
 
+/** One sentence for whatever the operator can put right; anything else is a fault, shown in full. */
+function explain(error: unknown): unknown {
+  if (error instanceof SetupError || error instanceof Refusal) return error.message;
+  if (error instanceof DrizzleQueryError) return `The database failed: ${error.cause?.message}.`;
+  return error instanceof Error && 'syscall' in error ? `${error.message}.` : error;
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof SetupError || error instanceof Refusal ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }

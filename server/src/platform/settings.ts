@@ -88,6 +88,11 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   };
 }
 
+export function unwritableDataDir(dataDir: string, error: unknown): SetupError {
+  const { code } = error as NodeJS.ErrnoException;
+  return new SetupError(`DATA_DIR ${dataDir} can't be written (${code}).`);
+}
+
 export function filesDir(settings: Settings): string {
   return path.join(settings.dataDir, 'files');
 }

@@ -1,30 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { FileType } from '@vetpractice/contract/files';
 
 import type { CallerContext, Context } from '../../platform/context';
 import { onlyRow } from '../../platform/database/results';
+import { PARTIAL_SUFFIX, syncToDisk } from '../../platform/disk';
 import { filesDir } from '../../platform/settings';
 import { files, type FileRow } from './tables';
 
-/** Ends the name of a file that is still being written. */
-export const PARTIAL_SUFFIX = '.part';
-
 export function storedPath({ settings }: Context, name: string): string {
   return path.join(filesDir(settings), name);
-}
-
-/** Flushes a file or folder to the disk, and gives its size. */
-async function syncToDisk(target: string): Promise<number> {
-  const handle = await open(target, 'r');
-  try {
-    await handle.sync();
-    return (await handle.stat()).size;
-  } finally {
-    await handle.close();
-  }
 }
 
 /**
@@ -41,7 +28,8 @@ export async function storeFile(
   await mkdir(filesDir(settings), { recursive: true });
   try {
     const mime = await write(partial);
-    const size = await syncToDisk(partial);
+    await syncToDisk(partial);
+    const { size } = await stat(partial);
     const values = { id, uploaderId: caller.userId, mime, size, createdAt: clock.now() };
     const file = onlyRow(await db.insert(files).values(values).returning());
     await rename(partial, storedPath(context, id));

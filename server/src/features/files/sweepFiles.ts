@@ -4,10 +4,12 @@ import { addMs, DAY_MS, MINUTE_MS } from '@vetpractice/contract/time';
 import { and, isNull, lte } from 'drizzle-orm';
 
 import { transact, type Context } from '../../platform/context';
+import { PARTIAL_SUFFIX } from '../../platform/disk';
 import type { Job } from '../../platform/outbox/jobs';
+import { betweenBackups } from '../../platform/scratch';
 import { filesDir } from '../../platform/settings';
 import { UPLOAD_IDLE_MS } from './receiveUpload';
-import { PARTIAL_SUFFIX, storedPath } from './store';
+import { storedPath } from './store';
 import { files } from './tables';
 
 /** The rows go only once their files have, so a crash in between is made up for by the next run. */
@@ -40,7 +42,8 @@ export const sweepFiles: Job = {
   kind: 'sweep_files',
   everyMs: 5 * MINUTE_MS,
   async run(context) {
-    await removeUnattached(context);
+    // A backup under way may hold rows that still name these files.
+    await betweenBackups(context.settings.dataDir, () => removeUnattached(context));
     await removeAbandoned(context);
   },
 };

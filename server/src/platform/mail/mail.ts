@@ -6,10 +6,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 
 import type { Context } from '../context';
+import { PARTIAL_SUFFIX } from '../disk';
 import { enqueue, type Job } from '../outbox/jobs';
 import { outbox } from '../outbox/tables';
 import { digestOf } from '../secrets';
-import { mailDir, type Settings } from '../settings';
+import { filesDir, mailDir, type Settings } from '../settings';
 
 export interface Mail {
   to: string;
@@ -38,8 +39,9 @@ async function store(
   const composed = await createTransport({ streamTransport: true }).sendMail(message);
   const folder = mailDir(settings);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const unfinished = path.join(settings.dataDir, `${name}.part`);
-  await writeFile(unfinished, composed.message, { mode: 0o600 });
+  // Among the uploads, where what a crash leaves half written is swept away.
+  const unfinished = path.join(filesDir(settings), name + PARTIAL_SUFFIX);
+  await writeFile(unfinished, composed.message, { mode: 0o600, flush: true });
   await rename(unfinished, path.join(folder, name + fileSuffix(to)));
 }
 
