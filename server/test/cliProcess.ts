@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { requestCode, verifyCode } from '@vetpractice/contract/auth';
+import { createInvitation, requestCode, verifyCode } from '@vetpractice/contract/auth';
 import { simpleParser } from 'mailparser';
 import { onTestFinished, vi } from 'vitest';
 
@@ -13,7 +13,7 @@ import { storedMailFiles } from '../src/platform/mail/mail';
 import { packageRoot } from '../src/platform/packageRoot';
 import { httpClient } from './httpClient';
 
-const PROGRAM = fileURLToPath(new URL('dist/vetpractice.js', packageRoot));
+const BUILT = fileURLToPath(new URL('dist/vetpractice.js', packageRoot));
 
 export const PATIENTLY = { timeout: 60_000, interval: 50 };
 export const MANAGER = 'manager@example.com';
@@ -24,9 +24,9 @@ export function scratchFolder() {
   return folder;
 }
 
-function launch(args: string[], settings: object) {
+export function launchCli(args: string[], settings: object, program = BUILT) {
   const env = { PATH: process.env.PATH, PORT: '0', ...settings };
-  const child = spawn(process.execPath, [PROGRAM, ...args], { env, cwd: tmpdir() });
+  const child = spawn(process.execPath, [program, ...args], { env, cwd: tmpdir() });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (text) => (output.stdout += text));
   child.stderr.on('data', (text) => (output.stderr += text));
@@ -39,11 +39,18 @@ function launch(args: string[], settings: object) {
   return { child, output, ended, stop };
 }
 
-export const runCli = (args: string[], settings = {}) => launch(args, settings).ended;
+export const runCli = (args: string[], settings = {}, program = BUILT) =>
+  launchCli(args, settings, program).ended;
 
-export async function initPractice(settings: object) {
-  const args = ['init', '--name', 'Hofweg Vets', '--email', MANAGER, '--timezone', 'Europe/Berlin'];
-  const { code, stderr } = await runCli(args, settings);
+/** Where it is about noon, so that no day ends under a test that runs on the real clock. */
+function middayZone() {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
+export async function initPractice(settings: object, program = BUILT) {
+  const args = ['init', '--name', 'Hofweg Vets', '--email', MANAGER, '--timezone', middayZone()];
+  const { code, stderr } = await runCli(args, settings, program);
   if (code !== 0) throw new Error(stderr);
 }
 
@@ -51,8 +58,9 @@ export async function initPractice(settings: object) {
 export async function serveCli(
   settings: { DATA_DIR: string; [name: string]: string },
   command = 'serve',
+  program = BUILT,
 ) {
-  const { child, output, ended, stop } = launch([command], settings);
+  const { child, output, ended, stop } = launchCli([command], settings, program);
   const address = () => /http:\/\/127\.0\.0\.1:\d+/.exec(output.stdout)?.[0];
   await vi.waitUntil(() => address() ?? child.exitCode !== null, PATIENTLY);
   const url = address();
@@ -72,8 +80,17 @@ export async function serveCli(
     const { token, user } = await httpClient(url!).call(verifyCode, {
       body: { email, code, invitationCode },
     });
-    return { ...httpClient(url!, token), token, user, code };
+    return { ...httpClient(url!, token), token, user, id: user.id, code };
   }
 
-  return { url, pid: child.pid!, output, stop, signIn };
+  /** The practice of `initPractice`, as the fixtures take it, and an owner who has just joined it. */
+  async function practiceAndOwner() {
+    const manager = await signIn(MANAGER);
+    const email = 'anna@example.com';
+    const { code } = await manager.call(createInvitation, { body: { email } });
+    const owner = await signIn(email, code);
+    return { practice: { id: manager.user.links[0]!.practiceId, manager }, owner };
+  }
+
+  return { url, pid: child.pid!, output, stop, signIn, practiceAndOwner };
 }
