@@ -7,6 +7,10 @@ import path from 'node:path';
 
 export interface ThrowawayPostgres {
   url: string;
+  /** `immediate` is a crash, and `fast` is what an upgrade of the package does. */
+  halt(mode: 'fast' | 'immediate'): void;
+  startAgain(): void;
+  /** Deletes its data too. */
   stop(): void;
 }
 
@@ -79,8 +83,11 @@ export async function startPostgres(
   call('pg_ctl', ...start, 'start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    halt: (mode) => call('pg_ctl', '-m', mode, 'stop'),
+    startAgain: () => call('pg_ctl', ...start, 'start'),
     stop() {
-      call('pg_ctl', '-m', 'immediate', 'stop');
+      const running = existsSync(path.join(folder, 'data/postmaster.pid'));
+      if (running) call('pg_ctl', '-m', 'immediate', 'stop');
       rmSync(folder, { recursive: true, force: true });
     },
   };

@@ -2,7 +2,10 @@
 import { startPostgres } from './postgres';
 import { run } from './run';
 
+/** They open the embedded database whatever is set, and `npm test` has run them. */
+const EMBEDDED_ONLY = '**/{commands,embedded}.test.ts';
+
 run('npm run --silent build');
 const postgres = await startPostgres({ fsync: 'off' });
 process.on('exit', postgres.stop);
-run('vitest run server/', { TEST_DATABASE_URL: postgres.url });
+run(`vitest run server/ --exclude "${EMBEDDED_ONLY}"`, { TEST_DATABASE_URL: postgres.url });

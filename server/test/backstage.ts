@@ -11,13 +11,12 @@ import { openPostgres } from '../src/platform/database/postgres';
 import { createLog } from '../src/platform/log';
 import { storedMailFiles } from '../src/platform/mail/mail';
 import { filesDir, readSettings, type Settings } from '../src/platform/settings';
-import { startServer } from '../src/startServer';
+import { startServer, type ServerOptions } from '../src/startServer';
 import { createEmptyPostgres, inMemoryDatabase, TEST_POSTGRES } from './testDatabase';
 
-export interface BackstageOptions {
+export interface BackstageOptions extends ServerOptions {
   /** The clock stands still at this instant until it is set. */
   now?: string;
-  webRoot?: string;
   settings?: Partial<Settings>;
 }
 

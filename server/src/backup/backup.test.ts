@@ -1,42 +1,14 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { extract } from 'tar';
-import { expect, test, vi } from 'vitest';
+import pg from 'pg';
+import { create, extract } from 'tar';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { PATIENTLY, runCli, scratchFolder, serveCli } from '../../test/cliProcess';
+import { backUp, contentsOf, emptyDatabase, FIRST_ARCHIVE, restored } from '../../test/archives';
+import { launchCli, PATIENTLY, runCli, scratchFolder, serveCli } from '../../test/cliProcess';
 import { createEmptyPostgres, TEST_POSTGRES } from '../../test/testDatabase';
-
-async function backUp(settings: object) {
-  const file = path.join(scratchFolder(), 'backup.tar.gz');
-  expect(await runCli(['backup', file], settings)).toMatchObject({ code: 0, stderr: '' });
-  return file;
-}
-
-async function restored(file: string, DATABASE_URL?: string) {
-  const settings = { DATA_DIR: scratchFolder(), DATABASE_URL };
-  expect(await runCli(['restore', file], settings)).toMatchObject({ code: 0, stderr: '' });
-  return settings;
-}
-
-/** Each table's rows, in any order and time zone, and each file's bytes. */
-async function contentsOf(file: string) {
-  const cwd = scratchFolder();
-  await extract({ file, cwd });
-  const each = (folder: string, read) =>
-    Object.fromEntries(
-      readdirSync(path.join(cwd, folder)).map((name) => [
-        name,
-        read(readFileSync(path.join(cwd, folder, name))),
-      ]),
-    );
-  const inUtc = (rows: string) =>
-    rows.replace(/\d{4}-\d\d-\d\dT[\d:.]+[+-]\d\d:\d\d/g, (time) => new Date(time).toISOString());
-  return {
-    tables: each('tables', (bytes) => inUtc(String(bytes)).split('\n').sort()),
-    files: each('files', (bytes) => bytes.toString('base64')),
-  };
-}
 
 test(
   'a practice restores whole, through PostgreSQL where there is one',
@@ -47,23 +19,92 @@ test(
     await vi.waitUntil(() => demo.output.stdout.includes('is open at'), PATIENTLY);
     await demo.stop();
     const first = await backUp({ DATA_DIR: path.join(home, 'demo') });
-    const original = await contentsOf(first);
-    expect(original.tables['vaccinations.jsonl'].length).toBeGreaterThan(3);
+    const { tables, files } = await contentsOf(first);
+    expect(tables.vaccinations.length).toBeGreaterThan(3);
+    expect(tables.files.length).toBeGreaterThan(0);
+    for (const { id } of tables.files) {
+      expect(files[id]).toBe(readFileSync(path.join(home, 'demo/files', id), 'base64'));
+    }
 
     const moved = TEST_POSTGRES
-      ? await backUp(await restored(first, await createEmptyPostgres()))
+      ? await backUp(await restored(first, await emptyDatabase()))
       : first;
     const back = await restored(moved);
-    expect(await contentsOf(await backUp(back))).toEqual(original);
+    const again = await contentsOf(await backUp(back));
+    expect([again.tables, again.files]).toEqual([tables, files]);
     expect((await runCli(['restore', first], back)).stderr).toMatch(/already holds a practice/);
+  },
+);
 
-    const damaged = readFileSync(first);
-    damaged[damaged.length >> 1] ^= 1;
-    writeFileSync(first, damaged);
-    const untouched = scratchFolder();
-    expect((await runCli(['restore', first], { DATA_DIR: untouched })).stderr).toMatch(
-      /is damaged/,
-    );
-    expect(readdirSync(untouched)).toEqual([]);
+test('an archive that is damaged, cut short or from a newer release changes nothing', async () => {
+  const cwd = scratchFolder();
+  await extract({ file: FIRST_ARCHIVE, cwd });
+  const { manifest } = await contentsOf(FIRST_ARCHIVE);
+  writeFileSync(
+    path.join(cwd, 'manifest.json'),
+    JSON.stringify({ ...manifest, schemaVersion: 1000 }),
+  );
+  const newer = await create({ cwd, gzip: true }, readdirSync(cwd)).concat();
+  const whole = readFileSync(FIRST_ARCHIVE);
+  const middle = whole.length >> 1;
+
+  for (const [bytes, words] of [
+    [whole.with(middle, whole[middle] ^ 1), /is damaged/],
+    [whole.subarray(0, middle), /is damaged/],
+    [newer, /from a newer release/],
+  ] as const) {
+    const [file, DATA_DIR] = [path.join(cwd, 'bad.tar.gz'), scratchFolder()];
+    writeFileSync(file, bytes);
+    const refusal = { code: 1, stderr: expect.stringMatching(words) };
+    expect(await runCli(['restore', file], { DATA_DIR })).toMatchObject(refusal);
+    expect(readdirSync(DATA_DIR)).toEqual(['backup.lock']);
+  }
+});
+
+test('a restore or a backup that is killed can be run again, and leaves no scratch files', async () => {
+  const settings = { DATA_DIR: scratchFolder(), DATABASE_URL: await emptyDatabase() };
+  const scratch = () => readdirSync(settings.DATA_DIR).filter((name) => name.includes('scratch'));
+
+  /** A pipe that nobody reads stops the command when it comes to write that file. */
+  async function killAt(file: string, args: string[]) {
+    mkdirSync(path.dirname(file), { recursive: true });
+    execFileSync('mkfifo', [file]);
+    const command = launchCli(args, settings);
+    await vi.waitUntil(() => command.output.stdout.includes('vaccinations: '), PATIENTLY);
+    await command.stop('SIGKILL');
+    rmSync(file);
+    expect(scratch()).toHaveLength(1);
+  }
+
+  const { files, manifest } = await contentsOf(FIRST_ARCHIVE);
+  const firstFile = path.join(settings.DATA_DIR, 'files', Object.keys(files)[0]);
+  await killAt(firstFile, ['restore', FIRST_ARCHIVE]);
+  await restored(FIRST_ARCHIVE, settings.DATABASE_URL, settings.DATA_DIR);
+  expect(scratch()).toEqual([]);
+
+  const target = path.join(scratchFolder(), 'backup.tar.gz');
+  await killAt(`${target}.part`, ['backup', target]);
+  expect(readdirSync(path.dirname(target))).toEqual([]);
+  expect(await contentsOf(await backUp(settings))).toMatchObject({
+    files,
+    manifest: { rowCounts: manifest.rowCounts },
+  });
+  expect(scratch()).toEqual([]);
+});
+
+test.runIf(TEST_POSTGRES)(
+  "another program's table is never dropped by a restore, and spoils no backup",
+  async () => {
+    const settings = await restored(FIRST_ARCHIVE, await createEmptyPostgres());
+    const shared = new pg.Pool({ connectionString: settings.DATABASE_URL });
+    onTestFinished(() => shared.end());
+    await shared.query('create table payroll as select 1 as salary');
+    const file = await backUp(settings);
+    await restored(file, await createEmptyPostgres());
+
+    await shared.query('drop schema public cascade; create schema public');
+    await shared.query('create table payroll as select 1 as salary');
+    expect((await runCli(['restore', file], settings)).stderr).toMatch(/has data in payroll/);
+    expect((await shared.query('table payroll')).rows).toEqual([{ salary: 1 }]);
   },
 );

@@ -2,6 +2,8 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { createInvitation } from '@vetpractice/contract/auth';
+import { ONLINE_METHODS } from '@vetpractice/contract/billing';
+import { addDays } from '@vetpractice/contract/time';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 
@@ -14,6 +16,8 @@ import {
   scratchFolder,
   serveCli,
 } from '../../test/cliProcess';
+import { sendBill } from '../../test/fixtures/billing';
+import { PAGES_PATH } from '../features/billing/payments/startPayment';
 import { openEmbedded } from '../platform/database/embedded';
 
 async function expectOneSentence(args: string[], settings: object, words: RegExp) {
@@ -76,6 +80,27 @@ test('serve keeps its folder and port to itself, logs no secret and stops cleanl
   for (const secret of [manager.token, `"${manager.code}"`, invitation.code, 'zoe@', 'diabetes']) {
     expect(logged).not.toContain(secret);
   }
+});
+
+test('serve offers no payment stand-in, and writes the nightly backup', async () => {
+  const settings = { DATA_DIR: scratchFolder() };
+  await initPractice(settings);
+  const server = await serveCli(settings);
+  const { practice, owner } = await server.practiceAndOwner();
+  const bill = await sendBill(practice, owner, {
+    dueAt: addDays(new Date().toISOString().slice(0, 10), 14),
+  });
+  expect(bill.methods).toEqual([]);
+  for (const method of ONLINE_METHODS) {
+    expect((await bill.tryToPay(method)).body.code).toBe('method_not_set_up');
+  }
+  const chosen = await fetch(`${server.url}${PAGES_PATH}/any-token/stand-in`, { method: 'POST' });
+  expect(await chosen.json()).toEqual({ code: 'not_found', message: 'Route not found' });
+
+  await vi.waitUntil(() => server.output.stdout.includes('backup written'), PATIENTLY);
+  expect(readdirSync(path.join(settings.DATA_DIR, 'backups'))).toEqual([
+    expect.stringMatching(/^nightly-.*\.tar\.gz$/),
+  ]);
 });
 
 test('data from a newer release is refused', async () => {
