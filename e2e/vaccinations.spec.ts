@@ -61,8 +61,11 @@ test('Acceptance check 12: a vaccination valid for 20 more days is Due soon, wit
   await page.goto('/pets');
   await expect(seen(page, 'Vaccination booked')).toBeVisible();
 
+  await button(desk, 'Edit').click();
   await button(desk, 'Mark as deceased').click();
   await button(desk.getByRole('dialog'), 'Mark as deceased').click();
+  await expect(button(desk, 'Undo "deceased"')).toBeVisible();
+  await button(desk, 'Back').click();
   await expect(seen(desk, 'This animal has died')).toBeVisible();
   await expect(seen(page, 'Vaccination booked')).toBeHidden();
 });

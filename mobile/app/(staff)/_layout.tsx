@@ -1,12 +1,12 @@
 import { WidePages } from '@/components/layout';
-import { PageStack } from '@/components/layout/PageStack';
 import { SignedInOnly } from '@/features/auth/components/Guards';
+import { StaffFrame } from '@/features/practice/components/StaffFrame';
 
 export default function StaffLayout(): React.JSX.Element {
   return (
     <SignedInOnly mode="staff">
       <WidePages>
-        <PageStack />
+        <StaffFrame />
       </WidePages>
     </SignedInOnly>
   );

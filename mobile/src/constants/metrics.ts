@@ -34,8 +34,8 @@ export const measure = {
   chip: 32,
   topBar: 48,
   tabBar: 82,
-  sideBar: 216,
-  sideColumn: 400,
+  sideBar: 200,
+  sideColumn: 380,
   hero: 154,
   dialog: 360,
   /** Owner pages, forms and sheets on a wide screen. */
@@ -43,7 +43,7 @@ export const measure = {
   /** Staff pages on a wide screen. */
   desk: 1200,
   /** The window width from which staff have their tabs at the side. */
-  wideFrom: 900,
+  wideFrom: 1000,
 } as const;
 
 export const fade = { pressed: 0.7, disabled: 0.45 } as const;

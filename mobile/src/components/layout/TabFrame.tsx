@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, measure, palette, space } from '@/constants';
 
@@ -18,67 +19,93 @@ export interface Tab {
   icon: HasOutline<IconName>;
 }
 
-interface TabBarProps extends BottomTabBarProps {
-  tabs: readonly Tab[];
-  atSide: boolean;
+interface TabButtonProps extends Tab {
+  active: boolean;
+  atSide?: boolean;
+  onPress: () => void;
 }
 
-function TabBar({ tabs, atSide, state, navigation, insets }: TabBarProps): ReactElement {
+function TabButton({ label, icon, active, atSide, onPress }: TabButtonProps): ReactElement {
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={active}
+      onPress={onPress}
+      style={atSide ? [styles.sideTab, active && styles.active] : styles.bottomTab}
+    >
+      <View style={[styles.tile, active && styles.active]}>
+        <Icon
+          name={active ? icon : `${icon}-outline`}
+          size={24}
+          color={active ? 'deepBlue' : 'grey'}
+        />
+      </View>
+      <Text
+        variant={atSide ? 'rowTitle' : active ? 'tag' : 'caption'}
+        color={active ? 'ink' : 'grey'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type BottomBarProps = BottomTabBarProps & { tabs: readonly Tab[] };
+
+function BottomBar({ tabs, state, navigation, insets }: BottomBarProps): ReactElement {
   return (
     <View
       role="tablist"
-      style={
-        atSide
-          ? [styles.sideBar, { paddingTop: insets.top + space.lg }]
-          : [styles.bottomBar, { paddingBottom: Math.max(insets.bottom, space.md) }]
-      }
+      style={[styles.bottomBar, { paddingBottom: Math.max(insets.bottom, space.md) }]}
     >
-      {tabs.map(({ name, label, icon }) => {
-        const route = state.routes.find((candidate) => candidate.name === name);
+      {tabs.map((tab) => {
+        const route = state.routes.find(({ name }) => name === tab.name);
         if (!route) return null;
         const active = route === state.routes[state.index];
         const open = (): void => {
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!active) navigation.navigate(name, route.params);
+          if (!active) navigation.navigate(tab.name, route.params);
         };
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={active}
-            onPress={open}
-            style={atSide ? [styles.sideTab, active && styles.active] : styles.bottomTab}
-          >
-            <View style={[styles.tile, active && styles.active]}>
-              <Icon
-                name={active ? icon : `${icon}-outline`}
-                size={24}
-                color={active ? 'deepBlue' : 'grey'}
-              />
-            </View>
-            <Text
-              variant={atSide ? 'rowTitle' : active ? 'tag' : 'caption'}
-              color={active ? 'ink' : 'grey'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
+        return <TabButton key={tab.name} {...tab} active={active} onPress={open} />;
       })}
     </View>
   );
 }
 
-/** A role's tabs: at the bottom, or at the side for `WidePages` on a wide screen. */
+interface SideBarProps<Each extends Tab> {
+  tabs: readonly Each[];
+  active: string;
+  onOpen: (tab: Each) => void;
+}
+
+/** The tabs on a wide screen. It stands beside the stack, so it stays while pages are pushed. */
+export function SideBar<Each extends Tab>(props: SideBarProps<Each>): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.sideBar, { paddingTop: top + space.lg }]}>
+      {props.tabs.map((tab) => (
+        <TabButton
+          key={tab.name}
+          {...tab}
+          atSide
+          active={tab.name === props.active}
+          onPress={() => props.onOpen(tab)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A role's tabs: at the bottom, unless the page is wide and has a `SideBar`. */
 export function TabFrame({ tabs }: { tabs: readonly Tab[] }): ReactElement {
   const atSide = useIsWide();
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: atSide ? 'left' : 'bottom' }}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} atSide={atSide} />}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !atSide && <BottomBar {...props} tabs={tabs} />}
     >
       {tabs.map(({ name, label }) => (
         <Tabs.Screen key={name} name={name} options={{ title: label }} />

@@ -95,8 +95,9 @@ export const billing: typeof english = {
     sendNow: 'Senden',
     discard: 'Entwurf verwerfen',
     discardTitle: 'Diesen Entwurf verwerfen?',
-    incomplete:
-      'Anschrift oder Steuernummer der Praxis oder die Kundenanschrift fehlt. Bitte vor dem Senden ergänzen: Danach lässt sich die Rechnung nicht mehr ändern.',
+    clientIncomplete: 'Die Kundenanschrift fehlt. Bitte vor dem Senden ergänzen.',
+    practiceIncomplete:
+      'Anschrift oder Steuernummer der Praxis fehlt. Bitte vor dem Senden ergänzen.',
     record: 'Zahlung erfassen',
     paidWith: 'Bezahlt mit',
     reference: 'Beleg',

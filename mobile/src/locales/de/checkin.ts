@@ -112,6 +112,7 @@ export const checkin: typeof english = {
     mailed: 'E-Mail gesendet',
   },
   actions: {
+    confirm: 'Bestätigen',
     call: 'Aufrufen',
     callAgain: 'Erneut rufen',
     undoCall: 'Aufruf zurücknehmen',
@@ -132,6 +133,7 @@ export const checkin: typeof english = {
     code: 'Code',
     room: 'Raum {{room}}',
     emergency: 'Notfall',
+    note: '„{{note}}“',
     noApp: 'Keine App',
     waited: 'Wartet {{minutes}} Min.',
     late: '{{minutes}} Min. zu spät',
@@ -145,8 +147,8 @@ export const checkin: typeof english = {
     openVisit: 'Termin öffnen',
     documentsTitle: 'Es fehlen Dokumente',
     documentsText:
-      'Bevor {{pet}} eingecheckt wird, unterschreibt der Halter in der App, oder Sie vermerken die Unterschrift auf Papier.',
-    openDocuments: 'Dokumente zeigen',
+      'Für {{pet}} nicht unterschrieben: {{documents}}. Der Halter kann in der App unterschreiben oder bei Ihnen auf Papier.',
+    signedOnPaper: 'Liegt auf Papier vor, einchecken',
     earlyTitle: '{{pet}} jetzt einchecken?',
     earlyText: 'Bis zum Termin ist es mehr als eine Stunde: {{when}}.',
   },

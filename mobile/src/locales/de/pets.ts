@@ -90,7 +90,6 @@ export const pets: typeof english = {
     owner: 'Tierhalter',
     pets: 'Tiere',
     noPets: 'Noch keine Tiere.',
-    newInvoice: 'Neue Rechnung',
   },
   errors: {
     invalid_microchip: 'Eine Mikrochipnummer hat 15 Ziffern',

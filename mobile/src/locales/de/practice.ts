@@ -7,6 +7,7 @@ export const practice: typeof english = {
   managerHelp: 'Darf das Team und die Praxiseinstellungen ändern',
   managersOnly: 'Nur für die Leitung',
   managersOnlyHint: 'Bitten Sie die Praxisleitung um diese Änderung.',
+  firstSteps: 'Richten Sie Ihre Praxis ein',
   menuGroups: { calendar: 'Kalender', owners: 'Für Tierhalter', practice: 'Praxis' },
   menu: {
     hours: { title: 'Sprechzeiten', hint: 'Wochenvorlagen und einzelne Termine' },

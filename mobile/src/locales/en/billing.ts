@@ -93,8 +93,8 @@ export const billing = {
     sendNow: 'Send',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
-    incomplete:
-      "The practice's address, its tax number or the client's address is missing. Add it before sending: a sent bill can't be changed.",
+    clientIncomplete: "The client's address is missing. Add it before sending.",
+    practiceIncomplete: "The practice's address or tax number is missing. Add it before sending.",
     record: 'Record payment',
     paidWith: 'Paid with',
     reference: 'Reference',

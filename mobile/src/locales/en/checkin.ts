@@ -109,6 +109,7 @@ export const checkin = {
     mailed: 'E-mailed',
   },
   actions: {
+    confirm: 'Confirm',
     call: 'Call',
     callAgain: 'Call again',
     undoCall: 'Undo the call',
@@ -129,6 +130,7 @@ export const checkin = {
     code: 'Code',
     room: 'Room {{room}}',
     emergency: 'Emergency',
+    note: '“{{note}}”',
     noApp: 'No app',
     waited: 'Waiting {{minutes}} min',
     late: '{{minutes}} min late',
@@ -142,8 +144,8 @@ export const checkin = {
     openVisit: 'Open the appointment',
     documentsTitle: 'Documents are missing',
     documentsText:
-      'Before {{pet}} can be checked in, the owner signs them in the app, or you mark them as signed on paper.',
-    openDocuments: 'Show documents',
+      'Not signed for {{pet}}: {{documents}}. The owner can sign in the app, or on paper with you.',
+    signedOnPaper: 'Signed on paper, check in',
     earlyTitle: 'Check {{pet}} in now?',
     earlyText: 'The appointment is more than an hour away: {{when}}.',
   },

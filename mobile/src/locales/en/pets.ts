@@ -87,7 +87,6 @@ export const pets = {
     owner: 'Owner',
     pets: 'Pets',
     noPets: 'No pets yet.',
-    newInvoice: 'New invoice',
   },
   errors: {
     invalid_microchip: 'A microchip number has 15 digits',

@@ -5,6 +5,7 @@ export const practice = {
   managerHelp: "Can change the team and the practice's settings",
   managersOnly: 'For managers',
   managersOnlyHint: 'Ask a manager of your practice to make this change.',
+  firstSteps: 'Get your practice ready',
   menuGroups: { calendar: 'Calendar', owners: 'For owners', practice: 'Practice' },
   menu: {
     hours: { title: 'Opening hours', hint: 'Weekly slot templates and single slots' },

@@ -31,8 +31,27 @@ export function DraftActions({ invoice }: { invoice: Invoice }): ReactElement {
 
   return (
     <>
-      {!(issuer.address && issuer.taxNumber && recipient.address) && (
-        <Callout tone="attention" icon="alert-circle" message={t('billing.staff.incomplete')} />
+      {!recipient.address && (
+        <Callout
+          tone="attention"
+          icon="alert-circle"
+          message={t('billing.staff.clientIncomplete')}
+          action={{
+            label: t('pets.client.edit'),
+            onPress: () => router.push(`/staff/client/${invoice.clientId}/edit`),
+          }}
+        />
+      )}
+      {!(issuer.address && issuer.taxNumber) && (
+        <Callout
+          tone="attention"
+          icon="alert-circle"
+          message={t('billing.staff.practiceIncomplete')}
+          action={{
+            label: t('practice.menu.practice.title'),
+            onPress: () => router.push('/staff/practice'),
+          }}
+        />
       )}
       <Button label={t('billing.staff.send')} busy={send.busy} onPress={() => void askToSend()} />
       <Cells>

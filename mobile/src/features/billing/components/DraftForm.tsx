@@ -7,7 +7,7 @@ import type { z } from 'zod';
 
 import { QueryView, Text } from '@/components/common';
 import { type SchemaForm, SubmitButton, useSchemaForm } from '@/components/form';
-import { Cells, FormPage } from '@/components/layout';
+import { Cells, Page } from '@/components/layout';
 import { useFormat, useRead, type WriteResult } from '@/hooks';
 
 import { type DraftValues, runningTotalCents, signedLine } from '../services/draftValues';
@@ -55,7 +55,7 @@ export function DraftForm({
     </>
   );
   return (
-    <FormPage title={title} footer={footer}>
+    <Page title={title} footer={footer}>
       <QueryView query={client}>
         {({ name, pets }) => (
           <>
@@ -86,6 +86,6 @@ export function DraftForm({
           {(field) => <field.DateField label={t('billing.facts.dueAt')} />}
         </form.AppField>
       </Cells>
-    </FormPage>
+    </Page>
   );
 }

@@ -1,5 +1,4 @@
-import type { Endpoint, EndpointRequest } from '@vetpractice/contract/api';
-import type { Appointment } from '@vetpractice/contract/booking';
+import { type Appointment, confirmAppointment } from '@vetpractice/contract/booking';
 import {
   checkIn,
   completeVisit,
@@ -9,8 +8,8 @@ import {
   updateWaiting,
   windowRefusal,
 } from '@vetpractice/contract/checkin';
+import { acceptDocument } from '@vetpractice/contract/documents';
 import type { Practice } from '@vetpractice/contract/practice';
-import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +18,13 @@ import { requireOnline, useFormat, useStableCallback } from '@/hooks';
 import { callEndpoint, errorText } from '@/services/api';
 import { now } from '@/utils/clock';
 
-const PLAIN_MOVES = { undoCall, complete: completeVisit, noShow: markNoShow, reopen: reopenVisit };
+const PLAIN_MOVES = {
+  confirm: confirmAppointment,
+  undoCall,
+  complete: completeVisit,
+  noShow: markNoShow,
+  reopen: reopenVisit,
+};
 
 export type DeskAction = keyof typeof PLAIN_MOVES | 'checkIn' | 'emergency' | 'notEmergency';
 
@@ -32,10 +37,10 @@ export function useDeskActions(
   const format = useFormat();
   const sending = useRef(new Set<string>());
 
-  function send<E extends Endpoint>(id: string, endpoint: E, request: EndpointRequest<E>): void {
+  function send(id: string, write: () => Promise<unknown>): void {
     if (sending.current.has(id) || !requireOnline()) return;
     sending.current.add(id);
-    void callEndpoint(endpoint, request)
+    void write()
       .catch((error: unknown) => showToast(errorText(error), 'bad'))
       .finally(() => {
         sending.current.delete(id);
@@ -43,36 +48,36 @@ export function useDeskActions(
       });
   }
 
-  async function checkInAtDesk({
-    id,
-    petName: pet,
-    start,
-    pendingDocuments,
-  }: Appointment): Promise<void> {
-    if (pendingDocuments.length > 0) {
-      const open = await confirm({
-        title: t('checkin.desk.documentsTitle'),
-        message: t('checkin.desk.documentsText', { pet }),
-        confirmLabel: t('checkin.desk.openDocuments'),
-      });
-      return open ? router.push(`/staff/appointment/${id}`) : undefined;
-    }
-    const agreed =
-      windowRefusal(start, now()) !== 'too_early' ||
-      (await confirm({
-        title: t('checkin.desk.earlyTitle', { pet }),
-        message: t('checkin.desk.earlyText', { when: format.dateTime(start, practice) }),
-        confirmLabel: t('checkin.checkIn'),
-      }));
-    if (agreed) send(id, checkIn, { params: { id }, body: { waitLocation: 'room' } });
+  async function checkInAtDesk(visit: Appointment): Promise<void> {
+    const { id, petName: pet, start, pendingDocuments } = visit;
+    const early = {
+      title: t('checkin.desk.earlyTitle', { pet }),
+      message: t('checkin.desk.earlyText', { when: format.dateTime(start, practice) }),
+      confirmLabel: t('checkin.checkIn'),
+    };
+    const documents = pendingDocuments.map(({ title }) => title).join(', ');
+    const onPaper = {
+      title: t('checkin.desk.documentsTitle'),
+      message: t('checkin.desk.documentsText', { pet, documents }),
+      confirmLabel: t('checkin.desk.signedOnPaper'),
+    };
+    if (windowRefusal(start, now()) === 'too_early' && !(await confirm(early))) return;
+    if (pendingDocuments.length > 0 && !(await confirm(onPaper))) return;
+    send(id, async () => {
+      for (const document of pendingDocuments) {
+        await callEndpoint(acceptDocument, { params: { id: document.id }, body: {} });
+      }
+      await callEndpoint(checkIn, { params: { id }, body: { waitLocation: 'room' } });
+    });
   }
 
   return useStableCallback((action: DeskAction, visit: Appointment) => {
     const params = { id: visit.id };
     if (action === 'checkIn') return void checkInAtDesk(visit);
-    if (action === 'emergency' || action === 'notEmergency') {
-      return send(visit.id, updateWaiting, { params, body: { emergency: action === 'emergency' } });
-    }
-    send(visit.id, PLAIN_MOVES[action], { params, body: {} });
+    send(visit.id, () =>
+      action === 'emergency' || action === 'notEmergency'
+        ? callEndpoint(updateWaiting, { params, body: { emergency: action === 'emergency' } })
+        : callEndpoint(PLAIN_MOVES[action], { params, body: {} }),
+    );
   });
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/common';
 import { TabPage } from '@/components/layout';
 import { PagedList } from '@/components/layout/PagedList';
+import { FirstSteps } from '@/features/practice/components/FirstSteps';
 import { useFormat, useNow, useStableCallback, useStaffPractice } from '@/hooks';
 
 import { BoardHeader, showDay } from '../components/board/BoardHeader';
@@ -71,6 +72,7 @@ export function TodayScreen(): ReactElement {
         getItemType={rowType}
         renderItem={renderRow}
         header={<BoardHeader date={date} today={today} />}
+        footer={query.data && rows.length === 0 && date === today && <FirstSteps />}
         empty={{
           icon: 'cafe-outline',
           title: t('checkin.board.emptyTitle'),

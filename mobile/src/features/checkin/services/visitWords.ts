@@ -18,3 +18,9 @@ export function standing(visit: Appointment): string {
 export function petNames(visits: readonly Appointment[]): string {
   return [...new Set(visits.map((visit) => visit.petName))].join(', ');
 }
+
+/** "Room 2" and "Room B", but "Surgery" as the practice named it. */
+export function roomName(room: string | null): string {
+  const bare = bareRoom(room);
+  return /^(\d|.\d*$)/u.test(bare) ? i18n.t('checkin.board.room', { room: bare }) : (room ?? '');
+}

@@ -54,7 +54,9 @@ export function ClientForm({
   return children(
     <>
       <form.AppField name="name">
-        {(field) => <field.TextField label={t('pets.client.name')} kind="name" submits />}
+        {(field) => (
+          <field.TextField label={t('pets.client.name')} kind="name" submits autoFocus={!client} />
+        )}
       </form.AppField>
       <form.AppField name="phone">
         {(field) => (

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchBox } from '@/components/common';
-import { Column } from '@/components/layout';
+import { Column, useIsWide } from '@/components/layout';
 import { PagedList } from '@/components/layout/PagedList';
 import { useDebounced, usePages, useStaffPractice } from '@/hooks';
 
@@ -21,6 +21,8 @@ interface PatientSearchProps extends ClientResultActions {
 /** The one search over owner, pet, phone and microchip. It fills the height that it is given. */
 export function PatientSearch({ text, onText, actions, ...row }: PatientSearchProps): ReactElement {
   const { t } = useTranslation();
+  // On a phone the keyboard would cover the list.
+  const atDesk = useIsWide();
   const q = useDebounced(text.trim()) || undefined;
   const query = usePages(
     listClients,
@@ -34,6 +36,7 @@ export function PatientSearch({ text, onText, actions, ...row }: PatientSearchPr
         placeholder={t('pets.patients.hint')}
         value={text}
         onChange={onText}
+        autoFocus={atDesk}
       />
       {actions}
       <PagedList

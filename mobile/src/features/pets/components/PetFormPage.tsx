@@ -1,5 +1,5 @@
 import { deletePet, sexSchema } from '@vetpractice/contract/pets';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout, Card } from '@/components/common';
@@ -15,8 +15,9 @@ import { SpeciesField } from './SpeciesField';
 
 export function PetFormPage({
   onDeleted,
+  children,
   ...options
-}: PetFormOptions & { onDeleted?: () => void }): ReactElement {
+}: PetFormOptions & { onDeleted?: () => void; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { pet, practices } = options;
   const form = usePetForm(options);
@@ -104,6 +105,7 @@ export function PetFormPage({
         </form.AppField>
       </Card>
 
+      {children}
       {pet && !pet.deletedAt && (
         <FormDeleteButton
           form={form}

@@ -36,7 +36,7 @@ function ClientDetails({ client }: { client: Client }): ReactElement {
       <RowGroup>
         <Row
           icon="receipt-outline"
-          title={t('pets.client.newInvoice')}
+          title={t('billing.staff.new')}
           onPress={() => router.push(`/staff/invoice/new?clientId=${client.id}`)}
         />
       </RowGroup>

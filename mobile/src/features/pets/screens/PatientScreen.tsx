@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, DetailRow, PersonAvatar, Row, RowGroup } from '@/components/common';
-import { Column, Inline, useIsWide } from '@/components/layout';
+import { Cells, Column, Inline, useIsWide } from '@/components/layout';
 import { measure, space } from '@/constants';
 import { BookButton } from '@/features/booking/components/BookButton';
-import { DeceasedControl } from '@/features/vaccinations/components/DeceasedControl';
 import { useFormat, useRead } from '@/hooks';
 
 import { PetHero } from '../components/PetHero';
@@ -53,16 +52,16 @@ function PatientHead({ pet }: { pet: Pet }): ReactElement {
           onPress={() => router.push(`/staff/client/${clientId}`)}
         />
       </RowGroup>
-      <Column gap="sm">
+      <Cells minWidth={170}>
         {!pet.deceasedOn && !pet.deletedAt && <BookButton compact params={{ petId: id }} />}
         <Button
           compact
           variant="secondary"
           icon="receipt-outline"
-          label={t('pets.client.newInvoice')}
+          label={t('billing.staff.new')}
           onPress={() => router.push(`/staff/invoice/new?clientId=${clientId}&petId=${id}`)}
         />
-      </Column>
+      </Cells>
     </>
   );
 }
@@ -73,7 +72,6 @@ function PatientRecord({ pet }: { pet: Pet }): ReactElement {
     return (
       <PetSegments pet={pet} segments={SEGMENTS}>
         <PatientHead pet={pet} />
-        <DeceasedControl pet={pet} />
       </PetSegments>
     );
   }
@@ -82,7 +80,6 @@ function PatientRecord({ pet }: { pet: Pet }): ReactElement {
       <ScrollView style={styles.side} contentContainerStyle={styles.blocks}>
         <PatientHead pet={pet} />
         <PatientFacts pet={pet} />
-        <DeceasedControl pet={pet} />
       </ScrollView>
       <Column fill>
         <PetSegments pet={pet} segments={SEGMENTS} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NoDataView } from '@/components/common';
 import { FormPage, goBack } from '@/components/layout';
 import { showToast } from '@/components/modal';
+import { DeceasedControl } from '@/features/vaccinations/components/DeceasedControl';
 import { useMode, useOwnerPractices, usePractice, useStaffPractice } from '@/hooks';
 
 import { PetFormPage } from '../components/PetFormPage';
@@ -54,6 +55,8 @@ export function EditPetScreen(): ReactElement {
       practices={practice ? [practice] : []}
       onSaved={({ id }) => goBack(staff ? `/staff/pet/${id}` : `/pet/${id}`)}
       onDeleted={() => router.dismissTo(staff ? '/staff/patients' : '/pets')}
-    />
+    >
+      {staff && <DeceasedControl pet={pet} />}
+    </PetFormPage>
   );
 }

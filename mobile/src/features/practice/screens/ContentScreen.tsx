@@ -6,32 +6,14 @@ import { Row, RowGroup } from '@/components/common';
 import { Cells, TabPage } from '@/components/layout';
 import { useStaffLink } from '@/hooks';
 
+import { MENU_ICONS } from '../services/menu';
+
 const MENU = [
-  {
-    group: 'calendar',
-    rows: [
-      { page: 'hours', icon: 'time-outline' },
-      { page: 'closures', icon: 'calendar-clear-outline' },
-      { page: 'requests', icon: 'file-tray-outline' },
-    ],
-  },
-  {
-    group: 'owners',
-    rows: [
-      { page: 'invite', icon: 'mail-outline' },
-      { page: 'templates', icon: 'document-text-outline' },
-      { page: 'articles', icon: 'book-outline' },
-    ],
-  },
-  {
-    group: 'practice',
-    rows: [
-      { page: 'displays', icon: 'qr-code-outline' },
-      { page: 'practice', icon: 'options-outline', forManagers: true },
-      { page: 'team', icon: 'people-outline', forManagers: true },
-    ],
-  },
+  { group: 'calendar', pages: ['hours', 'closures', 'requests'] },
+  { group: 'owners', pages: ['invite', 'templates', 'articles'] },
+  { group: 'practice', pages: ['displays', 'practice', 'team'] },
 ] as const;
+const FOR_MANAGERS = ['practice', 'team'];
 
 export function ContentScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,14 +21,14 @@ export function ContentScreen(): ReactElement {
   return (
     <TabPage title={t('app.tabs.content')}>
       <Cells minWidth={320}>
-        {MENU.map(({ group, rows }) => (
+        {MENU.map(({ group, pages }) => (
           <RowGroup key={group} title={t(`practice.menuGroups.${group}`)}>
-            {rows
-              .filter((row) => manager || !('forManagers' in row))
-              .map(({ page, icon }) => (
+            {pages
+              .filter((page) => manager || !FOR_MANAGERS.includes(page))
+              .map((page) => (
                 <Row
                   key={page}
-                  icon={icon}
+                  icon={MENU_ICONS[page]}
                   title={t(`practice.menu.${page}.title`)}
                   subtitle={t(`practice.menu.${page}.hint`)}
                   onPress={() => router.push(`/staff/${page}`)}

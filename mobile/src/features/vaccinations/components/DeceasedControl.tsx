@@ -31,7 +31,7 @@ function MarkSheet({ pet, onClose }: { pet: Pet; onClose: () => void }): ReactEl
   );
 }
 
-/** For the staff's page of a pet. */
+/** For the staff's form of a pet. */
 export function DeceasedControl({ pet }: { pet: Pet }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);

@@ -1,9 +1,12 @@
 import { addInterval, type Interval } from '@vetpractice/contract/vaccinations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, ChipGroup, IconButton } from '@/components/common';
+import { ChipGroup, IconButton } from '@/components/common';
 import type { SchemaForm } from '@/components/form';
+import { Column, Inline } from '@/components/layout';
+import { measure } from '@/constants';
 
 import { isDate, type DiseaseDraft, type InjectionDraft } from '../services/injectionDraft';
 
@@ -35,24 +38,26 @@ export function DiseaseFields({
     unit === 'month' && count >= 12
       ? t('vaccinations.form.year', { count: count / 12 })
       : t(`vaccinations.form.${unit}`, { count });
-  const suggested = !disease.interval && disease.validUntil === disease.computed;
   const remove = t('vaccinations.form.remove', { vaccine });
   return (
-    <Card title={vaccine} accessory={<IconButton icon="close" label={remove} onPress={onRemove} />}>
+    <Column gap="xxs">
       {disease.freeText && (
         <form.AppField name={`diseases[${index}].vaccine`}>
           {(field) => <field.TextField label={t('vaccinations.form.otherName')} />}
         </form.AppField>
       )}
-      <form.AppField name={`diseases[${index}].validUntil`}>
-        {(field) => (
-          <field.DateField
-            label={t('vaccinations.form.validUntil', { vaccine })}
-            help={suggested ? t('vaccinations.form.suggested') : undefined}
-          />
-        )}
-      </form.AppField>
+      <Inline wrap={false} gap="xxs" align="flex-end">
+        <Column fill>
+          <form.AppField name={`diseases[${index}].validUntil`}>
+            {(field) => <field.DateField label={t('vaccinations.form.validUntil', { vaccine })} />}
+          </form.AppField>
+        </Column>
+        <Column justify="center" style={styles.besideField}>
+          <IconButton icon="close" label={remove} onPress={onRemove} />
+        </Column>
+      </Inline>
       <ChipGroup
+        scrolls
         label={t('vaccinations.form.interval', { vaccine })}
         options={INTERVALS.map((interval, value) => ({ value, label: labelOf(interval) }))}
         value={INTERVALS.findIndex(
@@ -60,6 +65,8 @@ export function DiseaseFields({
         )}
         onChange={(chosen) => onInterval(INTERVALS[chosen])}
       />
-    </Card>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ besideField: { height: measure.field } });

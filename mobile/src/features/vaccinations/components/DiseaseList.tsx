@@ -1,10 +1,11 @@
 import { useStore } from '@tanstack/react-form';
 import { MAX_DISEASES, vaccineKey, type Certificate } from '@vetpractice/contract/vaccinations';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card } from '@/components/common';
+import { Button, Card, Text } from '@/components/common';
 import { FieldFrame, type SchemaForm } from '@/components/form';
+import { Split } from '@/components/layout';
 
 import { BLANK_DISEASE, withComputedDate } from '../services/injectionDraft';
 import type { DiseaseDraft, InjectionDraft } from '../services/injectionDraft';
@@ -15,10 +16,14 @@ interface DiseaseListProps {
   form: SchemaForm<InjectionDraft>;
   certificate: Certificate;
   onChange: (diseases: DiseaseDraft[]) => void;
+  /** The fields that come before and after the diseases. */
+  opening: ReactNode;
+  children: ReactNode;
 }
 
 /** What the injection protects against, and until when for each disease. */
-export function DiseaseList({ form, certificate, onChange }: DiseaseListProps): ReactElement {
+export function DiseaseList(props: DiseaseListProps): ReactElement {
+  const { form, certificate, onChange } = props;
   const { t } = useTranslation();
   const { diseases, givenAt } = useStore(form.store, (state) => state.values);
   const triedToSave = useStore(form.store, (state) => state.submissionAttempts > 0);
@@ -35,7 +40,7 @@ export function DiseaseList({ form, certificate, onChange }: DiseaseListProps): 
     else onChange([...diseases, row]);
   };
 
-  return (
+  const choice = (
     <Card variant="group" title={t('vaccinations.form.diseases')}>
       <CataloguePicker
         species={certificate.pet.species}
@@ -43,17 +48,6 @@ export function DiseaseList({ form, certificate, onChange }: DiseaseListProps): 
         onCombination={(vaccines) => onChange(vaccines.map(rowFor))}
         onToggle={toggle}
       />
-      {diseases.map((disease, index) => (
-        <DiseaseFields
-          key={index}
-          {...{ form, index, disease, givenAt }}
-          onRemove={() => remove(disease)}
-          onInterval={(interval) => {
-            const changed = dated({ ...disease, interval, validUntil: '' });
-            onChange(diseases.map((each) => (each === disease ? changed : each)));
-          }}
-        />
-      ))}
       <FieldFrame
         error={triedToSave && diseases.length === 0 ? t('vaccinations.form.choose') : undefined}
       >
@@ -67,5 +61,33 @@ export function DiseaseList({ form, certificate, onChange }: DiseaseListProps): 
         />
       </FieldFrame>
     </Card>
+  );
+  return (
+    <Split
+      side={
+        <>
+          {props.opening}
+          {choice}
+        </>
+      }
+    >
+      {diseases.length > 0 && (
+        <Card variant="group" title={t('vaccinations.form.validity')}>
+          <Text variant="secondary">{t('vaccinations.form.suggested')}</Text>
+          {diseases.map((disease, index) => (
+            <DiseaseFields
+              key={index}
+              {...{ form, index, disease, givenAt }}
+              onRemove={() => remove(disease)}
+              onInterval={(interval) => {
+                const changed = dated({ ...disease, interval, validUntil: '' });
+                onChange(diseases.map((each) => (each === disease ? changed : each)));
+              }}
+            />
+          ))}
+        </Card>
+      )}
+      {props.children}
+    </Split>
   );
 }

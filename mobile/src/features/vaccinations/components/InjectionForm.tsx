@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout, Card, Row, SpeciesAvatar } from '@/components/common';
 import { SubmitButton, useSchemaForm } from '@/components/form';
-import { FormPage, goBack } from '@/components/layout';
+import { goBack, Page } from '@/components/layout';
 import { showToast } from '@/components/modal';
 import { useWrite } from '@/hooks';
 
@@ -67,11 +67,8 @@ export function InjectionForm({
       rows.map((row) => withComputedDate(row, givenAt, certificate)),
     );
 
-  return (
-    <FormPage
-      title={title}
-      footer={<SubmitButton form={form} label={t('vaccinations.form.save')} />}
-    >
+  const opening = (
+    <>
       <Row
         leading={<SpeciesAvatar species={pet.species} />}
         title={pet.name}
@@ -88,36 +85,46 @@ export function InjectionForm({
       <form.AppField name="givenAt" listeners={{ onChange: moveDates }}>
         {(field) => <field.DateField label={t('vaccinations.certificate.dose.givenAt')} />}
       </form.AppField>
-      <DiseaseList form={form} certificate={certificate} onChange={changeDiseases} />
-      <Card variant="group" title={t('vaccinations.form.injection')}>
-        <form.AppField name="product">
-          {(field) => (
-            <field.TextField optional label={t('vaccinations.certificate.dose.product')} />
-          )}
-        </form.AppField>
-        <form.AppField name="batch">
-          {(field) => (
-            <field.TextField
-              kind="code"
-              label={t('vaccinations.certificate.dose.batch')}
-              help={
-                !replaces && batch && batch === remembered.batch
-                  ? t('vaccinations.form.lastBatch')
-                  : undefined
-              }
-            />
-          )}
-        </form.AppField>
-        <form.AppField name="vetName">
-          {(field) => (
-            <field.TextField
-              submits
-              kind="name"
-              label={t('vaccinations.certificate.dose.vetName')}
-            />
-          )}
-        </form.AppField>
-      </Card>
-    </FormPage>
+    </>
+  );
+  return (
+    <Page title={title} footer={<SubmitButton form={form} label={t('vaccinations.form.save')} />}>
+      <DiseaseList
+        form={form}
+        certificate={certificate}
+        onChange={changeDiseases}
+        opening={opening}
+      >
+        <Card variant="group" title={t('vaccinations.form.injection')}>
+          <form.AppField name="product">
+            {(field) => (
+              <field.TextField optional label={t('vaccinations.certificate.dose.product')} />
+            )}
+          </form.AppField>
+          <form.AppField name="batch">
+            {(field) => (
+              <field.TextField
+                kind="code"
+                label={t('vaccinations.certificate.dose.batch')}
+                help={
+                  !replaces && batch && batch === remembered.batch
+                    ? t('vaccinations.form.lastBatch')
+                    : undefined
+                }
+              />
+            )}
+          </form.AppField>
+          <form.AppField name="vetName">
+            {(field) => (
+              <field.TextField
+                submits
+                kind="name"
+                label={t('vaccinations.certificate.dose.vetName')}
+              />
+            )}
+          </form.AppField>
+        </Card>
+      </DiseaseList>
+    </Page>
   );
 }

@@ -52,7 +52,8 @@ export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDa
           <PillButton label={t('checkin.board.toToday')} onPress={() => showDay(today, today)} />
         )}
         <PillButton
-          outlined
+          outlined={!open}
+          icon={open ? 'notifications' : undefined}
           label={t('checkin.board.requests') + open}
           onPress={() => router.push('/staff/requests')}
         />

@@ -1,10 +1,11 @@
 import type { Appointment } from '@vetpractice/contract/booking';
 import { callReceipt, type Receipt } from '@vetpractice/contract/checkin';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PillButton, type Status, StatusPill } from '@/components/common';
-import { Inline } from '@/components/layout';
+import { Column, Inline } from '@/components/layout';
 import { useNow } from '@/hooks';
 import { dial } from '@/utils/dial';
 
@@ -16,14 +17,21 @@ const LOOKS: Record<Receipt, Omit<Status, 'label'>> = {
   no_app: { tone: 'attention', icon: 'megaphone' },
 };
 
+interface CallReceiptProps {
+  visit: Appointment;
+  /** The row's other pills, which share a line with the receipt. */
+  children: ReactNode;
+}
+
 /** Whether the owner heard. It has its own clock, so that only called rows tick. */
-export function CallReceipt({ visit }: { visit: Appointment }): ReactElement {
+export function CallReceipt({ visit, children }: CallReceiptProps): ReactElement {
   const { t } = useTranslation();
   const receipt = callReceipt(visit, useNow(1000));
   const phone = ['not_reached', 'no_app'].includes(receipt) && visit.ownerPhone;
   return (
-    <Inline gap="xs" aria-live="polite">
-      <Inline gap="xs">
+    <Column gap="none" align="flex-start" aria-live="polite">
+      <Inline gap="xs" style={styles.pills}>
+        {children}
         <StatusPill label={t(`checkin.receipts.${receipt}`)} {...LOOKS[receipt]} />
         {visit.callMailedAt !== null && receipt !== 'on_my_way' && (
           <StatusPill label={t('checkin.receipts.mailed')} tone="neutral" icon="mail" />
@@ -38,6 +46,8 @@ export function CallReceipt({ visit }: { visit: Appointment }): ReactElement {
           onPress={() => dial(phone)}
         />
       ) : null}
-    </Inline>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ pills: { alignSelf: 'stretch' } });

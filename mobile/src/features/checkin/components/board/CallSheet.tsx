@@ -1,5 +1,5 @@
 import type { Appointment } from '@vetpractice/contract/booking';
-import { bareRoom, callIn, callSchema } from '@vetpractice/contract/checkin';
+import { callIn, callSchema } from '@vetpractice/contract/checkin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,8 @@ import { Cells } from '@/components/layout';
 import { Sheet, showToast } from '@/components/modal';
 import { useStaffPractice, useStored, useWrite, type WriteResult } from '@/hooks';
 import { errorText, hasCode } from '@/services/api';
+
+import { roomName } from '../../services/visitWords';
 
 const RECENT_ROOMS = 4;
 
@@ -55,7 +57,7 @@ export function CallSheet({ visit, onClose }: CallSheetProps): ReactElement {
           <Button
             key={room}
             variant={room === usual ? 'primary' : 'secondary'}
-            label={t('checkin.board.room', { room: bareRoom(room) })}
+            label={roomName(room)}
             disabled={busy}
             onPress={() => void call(room)}
           />

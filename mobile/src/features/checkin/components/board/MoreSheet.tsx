@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type IconName, Row, RowGroup } from '@/components/common';
 import { Sheet } from '@/components/modal';
+import { openBooking } from '@/features/booking/services/links';
 import { useNow, useStaffPractice } from '@/hooks';
 import { dial } from '@/utils/dial';
 
@@ -21,7 +22,8 @@ export function MoreSheet({ visit, onAction, onClose }: MoreSheetProps): ReactEl
   const { t } = useTranslation();
   const practice = useStaffPractice();
   const now = useNow();
-  const { id, petId, state, ownerPhone: phone } = visit;
+  const { id, petId, clientId, state, ownerPhone: phone } = visit;
+  const treated = isPresent(visit) || state === 'completed';
   const may = (move: Move): boolean => !moveRefusal(move, 'staff', visit, practice, now);
 
   const row = (icon: IconName, title: string, step: () => void): ReactElement => (
@@ -45,10 +47,15 @@ export function MoreSheet({ visit, onAction, onClose }: MoreSheetProps): ReactEl
         {(may('undo_complete') || may('undo_no_show')) && action('arrow-undo-outline', 'reopen')}
         {state === 'checked_in' &&
           action('medkit-outline', visit.emergency ? 'notEmergency' : 'emergency')}
-        {(isPresent(visit) || state === 'completed') &&
+        {treated &&
           row('shield-checkmark-outline', t('vaccinations.add'), () =>
             router.push(`/staff/vaccinate/${petId}`),
           )}
+        {treated &&
+          row('receipt-outline', t('billing.staff.new'), () =>
+            router.push(`/staff/invoice/new?clientId=${clientId}&petId=${petId}`),
+          )}
+        {treated && row('add-circle-outline', t('booking.bookAgain'), () => openBooking({ petId }))}
         {row('calendar-outline', t('checkin.desk.openVisit'), () =>
           router.push(`/staff/appointment/${id}`),
         )}

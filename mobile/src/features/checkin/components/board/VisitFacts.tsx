@@ -1,5 +1,5 @@
 import type { Appointment } from '@vetpractice/contract/booking';
-import { bareRoom, type Lane } from '@vetpractice/contract/checkin';
+import type { Lane } from '@vetpractice/contract/checkin';
 import { type Instant, MINUTE_MS, msBetween } from '@vetpractice/contract/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,9 @@ import { Inline } from '@/components/layout';
 import { appointmentStatus } from '@/features/booking/services/appointmentStatus';
 import { useNow } from '@/hooks';
 
+import { roomName } from '../../services/visitWords';
 import { PLACE_ICONS } from '../../services/waitPlaces';
+import { CallReceipt } from './CallReceipt';
 
 const LONG_WAIT_MINUTES = 30;
 
@@ -24,18 +26,12 @@ export function VisitFacts({ visit, lane }: { visit: Appointment; lane: Lane }):
   const { t } = useTranslation();
   const { state, waitLocation: place, pendingDocuments } = visit;
   const here = lane === 'waiting' || lane === 'called';
-  return (
-    <Inline gap="xs">
+  const pills = (
+    <>
       {visit.emergency && (
         <StatusPill label={t('checkin.board.emergency')} tone="bad" icon="medkit" />
       )}
-      {lane === 'called' && (
-        <StatusPill
-          label={t('checkin.board.room', { room: bareRoom(visit.room) })}
-          tone="warm"
-          icon="enter"
-        />
-      )}
+      {lane === 'called' && <StatusPill label={roomName(visit.room)} tone="warm" icon="enter" />}
       {!here && <StatusPill {...appointmentStatus(state)} />}
       {here && place && (
         <StatusPill label={t(`checkin.places.${place}`)} tone="info" icon={PLACE_ICONS[place]} />
@@ -52,6 +48,8 @@ export function VisitFacts({ visit, lane }: { visit: Appointment; lane: Lane }):
       {lane === 'waiting' && !visit.ownerHasApp && (
         <StatusPill label={t('checkin.board.noApp')} tone="neutral" icon="megaphone" />
       )}
-    </Inline>
+    </>
   );
+  if (lane === 'called') return <CallReceipt visit={visit}>{pills}</CallReceipt>;
+  return <Inline gap="xs">{pills}</Inline>;
 }

@@ -1,16 +1,16 @@
 import type { Appointment } from '@vetpractice/contract/booking';
 import type { Lane } from '@vetpractice/contract/checkin';
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps, IconButton, Text } from '@/components/common';
+import { Button, type ButtonProps, IconButton, Text, Touchable } from '@/components/common';
 import { Column, Inline, useIsWide } from '@/components/layout';
-import { corner, palette, space } from '@/constants';
+import { corner, measure, palette, space } from '@/constants';
 import { VisitPicture } from '@/features/booking/components/VisitPicture';
 
 import type { DeskAction } from '../../hooks/useDeskActions';
-import { CallReceipt } from './CallReceipt';
 import { VisitFacts } from './VisitFacts';
 
 /** The last three open a sheet. */
@@ -31,6 +31,7 @@ function buttonsFor({ state }: Appointment, lane: Lane): [RowAction, ButtonProps
       ['callAgain', 'outline'],
       ['complete', 'primary'],
     ];
+  if (state === 'requested') return [['confirm', 'secondary']];
   if (state !== 'confirmed') return [];
   return lane === 'late'
     ? [
@@ -81,7 +82,12 @@ export const VisitRow = memo(function VisitRow({
             </View>
           )}
         </View>
-        <Column gap="none" fill>
+        <Touchable
+          role="link"
+          accessibilityHint={t('booking.openFile')}
+          onPress={() => router.push(`/staff/pet/${visit.petId}?tab=file`)}
+          style={styles.words}
+        >
           <Text variant="cardTitle">
             <Text variant="cardTitle" color="deepBlue">
               {time}
@@ -89,12 +95,16 @@ export const VisitRow = memo(function VisitRow({
             {`  ${visit.petName}`}
           </Text>
           <Text variant="secondary">{`${visit.ownerName} · ${visit.reason}`}</Text>
-        </Column>
+          {Boolean(visit.note) && lane !== 'done' && (
+            <Text variant="secondary" color="charcoal" numberOfLines={2}>
+              {t('checkin.board.note', { note: visit.note })}
+            </Text>
+          )}
+        </Touchable>
         {!wide && more}
       </Inline>
-      <Column gap="xs" fill={wide}>
+      <Column fill={wide}>
         <VisitFacts visit={visit} lane={lane} />
-        {lane === 'called' && <CallReceipt visit={visit} />}
       </Column>
       {(wide || buttons.length > 0) && (
         <Inline justify="flex-end" style={wide && styles.buttons}>
@@ -126,6 +136,12 @@ const styles = StyleSheet.create({
   },
   across: { alignItems: 'center', flexDirection: 'row', gap: space.block },
   called: { borderColor: palette.periwinkle },
+  words: {
+    borderRadius: corner.tick,
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: measure.target,
+  },
   position: {
     alignItems: 'center',
     backgroundColor: palette.periwinkle,
@@ -139,7 +155,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: -space.xs,
   },
-  buttons: { width: 316 },
+  buttons: { width: 300 },
   button: { minWidth: 112 },
   fullButton: { flexBasis: 120, flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, Toggle } from '@/components/common';
 import { SubmitButton, useSchemaForm } from '@/components/form';
+import { useIsWide } from '@/components/layout';
 import { Sheet } from '@/components/modal';
 import { PatientPicker } from '@/features/pets/components/PatientPicker';
 import { SpeciesField } from '@/features/pets/components/SpeciesField';
@@ -13,6 +14,7 @@ import { useStaffPractice, useWrite } from '@/hooks';
 export function WalkInSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { id: practiceId } = useStaffPractice();
+  const atDesk = useIsWide();
   const [searching, setSearching] = useState(false);
   const [emergency, setEmergency] = useState(false);
   const addNew = useWrite(addWalkIn);
@@ -58,7 +60,9 @@ export function WalkInSheet({ onClose }: { onClose: () => void }): ReactElement 
         onPress={() => setSearching(true)}
       />
       <form.AppField name="name">
-        {(field) => <field.TextField kind="name" label={t('checkin.walkIn.petName')} />}
+        {(field) => (
+          <field.TextField kind="name" autoFocus={atDesk} label={t('checkin.walkIn.petName')} />
+        )}
       </form.AppField>
       <form.AppField name="species">{() => <SpeciesField />}</form.AppField>
       {emergencyRow}
