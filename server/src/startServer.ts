@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import { FEATURES } from './features';
-import { authenticate } from './features/auth/sessions';
+import { authenticate } from './features/auth/authenticate';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database/types';
 import { createHttpServer } from './platform/http/createHttpServer';
@@ -62,7 +62,6 @@ export async function startServer(
     url,
     worker,
     async stop() {
-      hub.stop();
       await Promise.all([app.close(), worker.stop()]);
     },
   };

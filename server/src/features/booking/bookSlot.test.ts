@@ -11,6 +11,10 @@ import { beforeEach, expect, test } from 'vitest';
 import { IN_TWO_DAYS, publishSlot, usualReason } from '../../../test/fixtures/booking';
 import { openLive } from '../../../test/liveClient';
 import { openWorld } from '../../../test/localWorld';
+import { TEST_POSTGRES } from '../../../test/testDatabase';
+import { transact } from '../../platform/context';
+import { grantWishes } from './bookingStatement';
+import { lockSlots } from './places';
 
 const world = await openWorld();
 beforeEach(() => world.setNow('2027-01-11T08:00:00.000Z'));
@@ -85,6 +89,47 @@ test('of 20 owners who book the last place at once, one gets it', async () => {
     [practice.id, slot.id],
   );
   expect(documents).toHaveLength(4);
+});
+
+test('bookings that share a statement each get their own answer', async () => {
+  const { practice, slot, newOwner, booked } = await readyToBook(3);
+  const other = await publishSlot(practice);
+  const wishes = [];
+  while (wishes.length < 7) {
+    const { owner, body } = await newOwner();
+    const caller = { userId: owner.id, clientIds: [owner.clientId], staffPracticeIds: [] };
+    wishes.push({ ...body, ...caller, note: null, now: world.context.clock.now() });
+  }
+  wishes[0].petId = wishes[6].petId;
+  wishes[2] = wishes[1];
+  wishes[3].slotId = other.id;
+  wishes.push({ ...wishes[3], slotId: slot.id });
+
+  const granted = await grantWishes(world.context.db, wishes);
+  expect(granted.map((visit) => visit && [visit.petId, visit.slotId])).toEqual(
+    wishes.map(({ petId, slotId }, index) =>
+      [1, 3, 4, 5].includes(index) ? [petId, slotId] : undefined,
+    ),
+  );
+  expect(granted.map((visit) => visit?.pendingDocuments.length).filter(Boolean)).toEqual([
+    4, 4, 4, 4,
+  ]);
+  expect(await booked()).toBe(3);
+});
+
+test.runIf(TEST_POSTGRES)('a locked slot delays only the bookings for it', async () => {
+  const { practice, slot, book, newOwner } = await readyToBook();
+  const [other, neighbour] = [await publishSlot(practice), await newOwner()];
+  let delayed;
+  await transact(world.context, async (holder) => {
+    await lockSlots(holder, [slot.id]);
+    delayed = book();
+    expect((await neighbour.book({ slotId: other.id })).status).toBe(201);
+    await expect
+      .poll(() => world.sql(`select from pg_locks where not granted`), { timeout: 60_000 })
+      .not.toEqual([]);
+  });
+  expect((await delayed).status).toBe(201);
 });
 
 test.each([1, 3])(

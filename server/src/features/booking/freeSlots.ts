@@ -58,7 +58,7 @@ function selectFreeSlots(db: Db, after?: SQL): Statement {
     .limit(given('limit'));
 }
 
-const firstPage = prepared('free_slots', selectFreeSlots);
+export const freeSlotsStatement = prepared('free_slots', selectFreeSlots);
 
 /** Empty unless `zone` is the practice's. */
 async function pageInZone(
@@ -72,7 +72,7 @@ async function pageInZone(
   const from = query.from ?? dateAt(now, offsets);
   const span = spanOfDays(from, query.to ?? addDays(from, MAX_RANGE_DAYS - 1), offsets);
   const { after, limit, page } = keyset(query, 'asc', [slots.start, slots.id]);
-  const statement = after ? selectFreeSlots(db, after) : firstPage(db);
+  const statement = after ? selectFreeSlots(db, after) : freeSlotsStatement(db);
   const rows = await statement.execute({ practiceId, zone, now, limit, ...span });
   return page(rows, ({ start, id }) => [start, id]);
 }

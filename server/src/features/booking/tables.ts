@@ -17,8 +17,6 @@ import { clients, users } from '../auth/tables';
 import { pets } from '../pets/tables';
 import { practices } from '../practice/tables';
 
-export const ONE_PLACE_A_PET = 'appointments_one_place_a_pet';
-
 export const slotTemplates = pgTable(
   'slot_templates',
   {
@@ -106,7 +104,7 @@ export const appointments = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    uniqueIndex(ONE_PLACE_A_PET)
+    uniqueIndex('appointments_one_place_a_pet')
       .on(table.slotId, table.petId)
       .where(sql`${table.state} not in ('declined', 'cancelled')`),
     index().on(table.practiceId, table.start, table.id),

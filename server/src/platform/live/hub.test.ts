@@ -45,6 +45,14 @@ test("an event reaches all of its user's devices on commit, and nobody else", as
   expect(await subjectsHeard(stranger)).toEqual(['article']);
 });
 
+test('an event for a crowd reaches every socket', async () => {
+  const { token } = await practice.owner();
+  const crowd = await Promise.all(Array.from({ length: 60 }, () => openLive(world.url, token)));
+  await publishChange(world.context, [`practice:${practice.id}`], 'slot');
+  const heard = await Promise.all(crowd.map((live) => live.waitFor({ subject: 'slot' })));
+  expect(heard).toEqual(Array(60).fill({ type: 'changed', subject: 'slot' }));
+});
+
 test('signing out closes the socket', async () => {
   const owner = await practice.owner();
   const live = await openLive(world.url, owner.token);

@@ -10,6 +10,7 @@ import type { Principal } from '../caller';
 import type { Context } from '../context';
 import type { Listener } from '../database/types';
 import type { Authenticate } from '../http/route';
+import { Broadcaster } from './broadcaster';
 import type { Announcement, Topic } from './publish';
 
 const CLOSE_TRY_AGAIN = 1013;
@@ -45,11 +46,22 @@ function tokenIn(frame: string): string {
 
 const frameOf = (event: LiveEvent): string => JSON.stringify(event);
 
+function beat(connection: Connection): void {
+  const { socket, topics } = connection;
+  if (connection.silentBeats++ >= SILENT_BEATS_ALLOWED) socket.terminate();
+  else if (topics.length > 0) {
+    // The ping finds a dead phone; the frame lets the app, which sees no pings, find a dead server.
+    socket.ping();
+    socket.send(frameOf({ type: 'heartbeat' }));
+  }
+}
+
 /** This process's open sockets. It hands each announcement to those that may hear it. */
 export class LiveHub implements Listener {
   private readonly connections = new Set<Connection>();
   private readonly byTopic = new Map<Topic, Set<Connection>>();
-  private readonly heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS).unref();
+  private readonly broadcaster = new Broadcaster();
+  private accessChanges = 0;
 
   constructor(
     private readonly context: Context,
@@ -63,7 +75,10 @@ export class LiveHub implements Listener {
       const connection = { socket, token: tokenIn(String(frame)), topics: [], silentBeats: 0 };
       this.connections.add(connection);
       socket.on('pong', () => (connection.silentBeats = 0));
+      // A timer of its own, so that thousands don't beat at once.
+      const heartbeat = setInterval(beat, HEARTBEAT_MS, connection).unref();
       socket.once('close', () => {
+        clearInterval(heartbeat);
         this.connections.delete(connection);
         this.subscribe(connection, []);
       });
@@ -73,11 +88,13 @@ export class LiveHub implements Listener {
 
   readonly onMessage = (payload: string): void => {
     const { to, event, recheck } = JSON.parse(payload) as Announcement;
-    const hearers = new Set(to.flatMap((topic) => [...(this.byTopic.get(topic) ?? [])]));
-    const frame = frameOf(event);
-    for (const connection of hearers) {
-      if (recheck) void this.admit(connection, event);
-      else connection.socket.send(frame);
+    const hearers = [...new Set(to.flatMap((topic) => [...(this.byTopic.get(topic) ?? [])]))];
+    if (recheck) {
+      this.accessChanges++;
+      for (const connection of hearers) void this.admit(connection, event);
+    } else {
+      const sockets = hearers.map(({ socket }) => socket);
+      this.broadcaster.send(sockets, frameOf(event));
     }
   };
 
@@ -86,16 +103,18 @@ export class LiveHub implements Listener {
     for (const { socket } of this.connections) socket.close(CLOSE_TRY_AGAIN);
   };
 
-  stop(): void {
-    clearInterval(this.heartbeat);
-  }
-
   private async admit(connection: Connection, greeting: LiveEvent): Promise<void> {
     const { socket, token } = connection;
+    const changesBefore = this.accessChanges;
     try {
       const principal = await this.authenticate(this.context, token);
       if (!this.connections.has(connection)) return;
+      const isNew = connection.topics.length === 0;
       this.subscribe(connection, principal ? topicsOf(principal) : []);
+      // While it had no topics, the end of its token would have passed it by.
+      if (principal && isNew && changesBefore !== this.accessChanges) {
+        return await this.admit(connection, greeting);
+      }
       if (principal) socket.send(frameOf(greeting));
       else socket.close(CLOSE_UNAUTHORIZED);
     } catch (err) {
@@ -113,18 +132,6 @@ export class LiveHub implements Listener {
     connection.topics = topics;
     for (const topic of topics) {
       this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set()).add(connection));
-    }
-  }
-
-  private beat(): void {
-    const frame = frameOf({ type: 'heartbeat' });
-    for (const connection of this.connections) {
-      if (connection.silentBeats++ >= SILENT_BEATS_ALLOWED) connection.socket.terminate();
-      else if (connection.topics.length > 0) {
-        // The ping finds a dead phone; the frame lets the app, which sees no pings, find a dead server.
-        connection.socket.ping();
-        connection.socket.send(frame);
-      }
     }
   }
 }
