@@ -1,15 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { detachAccount } from '@vetpractice/contract/auth';
+import { getHome } from '@vetpractice/contract/home';
 import { createRecord } from '@vetpractice/contract/records';
 import { disk } from 'expo-file-system';
 import { centre } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 
-import { startSession } from '@/services/session';
+import { queryClient, readKey } from '@/services/queries';
+import { endSession, startSession } from '@/services/session';
 
 import { pdfSaying, upload } from '../../server/test/fixtures/files';
 import { vaccinatedDog } from '../../server/test/fixtures/vaccinations';
-import { act, openApp, restartApp, screen, waitFor, world } from './app';
+import { act, openApp, press, restartApp, screen, waitFor, world } from './app';
 
 jest.mock('sharp', () => ({}));
 
@@ -24,13 +26,17 @@ async function leftOnDevice() {
 
 const NOTHING = { files: 0, reminders: 0, namesThePet: false };
 
-async function ownerWhoReadAFile() {
-  const practice = await world.practice();
-  const owner = await practice.owner();
+async function recordOfADog(practice, owner) {
   const { id } = await vaccinatedDog(practice, owner, [{ validUntil: '2027-06-30' }]);
   const fileUrl = (await upload(practice.manager, pdfSaying('Blood count'))).body.url;
   const body = { type: 'blood', title: 'Blood count', date: '2027-01-04', fileUrl } as const;
-  const record = await practice.manager.call(createRecord, { params: { id }, body });
+  return practice.manager.call(createRecord, { params: { id }, body });
+}
+
+async function ownerWhoReadAFile() {
+  const practice = await world.practice();
+  const owner = await practice.owner();
+  const record = await recordOfADog(practice, owner);
   await openApp(owner, `/record/${record.id}`);
   await waitFor(async () =>
     expect(await leftOnDevice()).toEqual({ files: 1, reminders: 1, namesThePet: true }),
@@ -54,4 +60,26 @@ test('the next user to sign in wipes what a user left whose token the phone lost
   await act(() => startSession(token, user));
   await screen.findByText('Add your first pet');
   expect(await leftOnDevice()).toEqual(NOTHING);
+});
+
+test("a vet who keeps pets does not lose a patient's open file to the sweep of their own", async () => {
+  const practice = await world.practice();
+  const vet = await practice.owner({ email: (await practice.staff({}, 'vet')).email });
+  await recordOfADog(practice, vet);
+  const record = await recordOfADog(practice, await practice.owner());
+  await openApp(vet, `/record/${record.id}`);
+  await waitFor(async () => expect(await leftOnDevice()).toMatchObject({ files: 1, reminders: 1 }));
+
+  await act(() => queryClient.refetchQueries({ queryKey: readKey(getHome, {}) }));
+  await act(() => new Promise(setImmediate));
+  expect(disk.size).toBe(1);
+});
+
+test('a question that is open when the session ends does not stay over Welcome', async () => {
+  await openApp(await (await world.practice()).owner(), '/settings');
+  await press('Sign out');
+  await screen.findByRole('button', { name: 'Cancel' });
+  await act(() => endSession());
+  await screen.findByLabelText('E-mail address');
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });

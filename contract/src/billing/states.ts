@@ -41,7 +41,7 @@ export function isUnpaid(state: InvoiceState): boolean {
 }
 
 /** `today` is the practice's date. Also true of a late bill whose payment is pending or failed. */
-export function isPastDue({ state, dueAt }: Dated, today: CalendarDate): boolean {
+function isPastDue({ state, dueAt }: Dated, today: CalendarDate): boolean {
   return isUnpaid(state) && dueAt < today;
 }
 

@@ -20,7 +20,7 @@ export function endOf({ start, durationMin }: Span): Instant {
 }
 
 /** The wall-clock starts of the slots that fit into the hours. */
-export function startTimes({ from, to, durationMin }: Omit<WeeklyHours, 'weekday'>): string[] {
+function startTimes({ from, to, durationMin }: Omit<WeeklyHours, 'weekday'>): string[] {
   const count = Math.floor((minutesOf(to) - minutesOf(from)) / durationMin);
   return Array.from({ length: count }, (_, index) =>
     toInstant((minutesOf(from) + index * durationMin) * MINUTE_MS).slice(11, 16),

@@ -27,9 +27,9 @@ const fieldKeySchema = z
     because('invalid_field_key', 'A key is up to 40 small letters, digits and underscores'),
   );
 
-export const fieldLabelSchema = requiredText(200);
+const fieldLabelSchema = requiredText(200);
 
-export const choiceOptionsSchema = z
+const choiceOptionsSchema = z
   .array(requiredText(100))
   .max(20)
   .refine(

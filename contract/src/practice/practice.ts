@@ -5,6 +5,7 @@ import {
   blankAsNull,
   endpoint,
   idParams,
+  languageSchema,
   optionalText,
   phoneSchema,
   requiredText,
@@ -17,7 +18,7 @@ export const practiceSchema = z.object({
   timezone: z.string(),
   offsets: zoneOffsetsSchema,
   /** Of the practice's sample texts, and of mail to people with no account. */
-  language: z.enum(['en', 'de']),
+  language: languageSchema,
   phone: z.string().nullable(),
   address: z.string().nullable(),
   taxNumber: z.string().nullable(),

@@ -35,7 +35,7 @@ const vial = {
 const ENDS_BEFORE_GIVEN = because('valid_before_given', 'This is before the day it was given');
 const NAMED_TWICE = because('vaccine_twice', 'This vaccine is already in the list');
 
-export const doseInputSchema = z
+const doseInputSchema = z
   .object({ ...protection, ...vial })
   .refine((dose) => dose.givenAt <= dose.validUntil, {
     ...ENDS_BEFORE_GIVEN,

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { Endpoint, EndpointReply } from '@vetpractice/contract/api';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { RequestArguments } from '@/services/api';
 import { pagesQuery, readQuery } from '@/services/queries';
@@ -51,10 +51,15 @@ export type Pages<Item, Reply = unknown> = UseInfiniteQueryResult<InfiniteData<R
   loadMore: () => void;
 };
 
+interface PagesOptions extends ReadOptions {
+  /** Loads every page, without waiting for `loadMore`. */
+  whole?: boolean;
+}
+
 /** As `useRead`, for a list that goes on with `cursor`. */
 export function usePages<E extends ListEndpoint>(
   endpoint: E,
-  ...[request, options]: RequestArguments<E, ReadOptions>
+  ...[request, options]: RequestArguments<E, PagesOptions>
 ): Pages<ListItem<E>, EndpointReply<E>> {
   const query = useInfiniteQuery({
     ...pagesQuery(endpoint, request, options),
@@ -62,8 +67,16 @@ export function usePages<E extends ListEndpoint>(
   });
   const pages = query.data?.pages as { items: ListItem<E>[] }[] | undefined;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const { hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage } = query;
   const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    if (!hasNextPage || isFetchingNextPage) return;
+    // A refetch is left to finish first: cancelled, it would leave the earlier pages out of date.
+    const next = (): Promise<unknown> => fetchNextPage({ cancelRefetch: false });
+    void (isFetching ? next().then(next) : next());
   };
+  const goesOn = options?.whole && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (goesOn) void fetchNextPage({ cancelRefetch: false });
+  }, [goesOn, fetchNextPage, pages]);
   return { ...query, items, loadMore };
 }

@@ -27,7 +27,7 @@ function withErrors(texts: Texts): Texts & { errors: ErrorTexts } {
   return { ...texts, errors: Object.assign({}, ...each) as ErrorTexts };
 }
 
-export function deviceLanguage(): Language {
+function deviceLanguage(): Language {
   const spoken = getLocales().map((locale) => languageSchema.safeParse(locale.languageCode).data);
   return spoken.find(Boolean) ?? 'en';
 }

@@ -17,9 +17,9 @@ export function ChipGroup<Value>({
 }: ChooserProps<Value> & { scrolls?: boolean }): ReactElement {
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, !scrolls && styles.wrapped]}>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
-          key={String(option.value)}
+          key={index}
           label={option.label}
           icon={option.icon}
           selected={option.value === value}

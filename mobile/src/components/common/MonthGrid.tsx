@@ -31,7 +31,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const firstOf = (date: CalendarDate): CalendarDate => `${date.slice(0, 7)}-01`;
 
-export function monthAround(date: CalendarDate): { from: CalendarDate; to: CalendarDate } {
+function monthAround(date: CalendarDate): { from: CalendarDate; to: CalendarDate } {
   const from = firstOf(date);
   return { from, to: addDays(firstOf(addDays(from, 31)), -1) };
 }

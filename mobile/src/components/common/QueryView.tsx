@@ -35,7 +35,7 @@ export function NoDataView({ query }: { query: ReadState }): ReactElement {
   );
 }
 
-export function UpdatedStamp({ at }: { at: string | number }): ReactElement {
+function UpdatedStamp({ at }: { at: string | number }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();

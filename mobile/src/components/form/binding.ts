@@ -1,8 +1,7 @@
 import { createFormHookContexts, useStore } from '@tanstack/react-form';
 import { create } from 'zustand';
 
-export const { fieldContext, formContext, useFieldContext, useFormContext } =
-  createFormHookContexts();
+export const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
 
 /**
  * The server's complaints about the values last sent. They are kept apart from the form's own

@@ -3,8 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { callEndpoint } from '../api';
-import type { RequestArguments, RequestParts } from '../api';
-import { queryClient } from './queryClient';
+import type { RequestParts } from '../api';
 import type { ReadMeta } from './queryClient';
 import { readKey, readMeta, restoreRead } from './reads';
 import type { CacheOptions } from './reads';
@@ -41,15 +40,4 @@ export function pagesQuery<E extends ListEndpoint>(
       return callEndpoint(endpoint, { ...parts, query }, { token: options.token });
     },
   };
-}
-
-/** Fetches and stores up to `pages` pages of a list that `usePages` will show. */
-export function prefetchPages<E extends ListEndpoint>(
-  endpoint: E,
-  ...[request, options]: RequestArguments<E, CacheOptions & { pages?: number }>
-): Promise<void> {
-  return queryClient.prefetchInfiniteQuery({
-    ...pagesQuery(endpoint, request, options),
-    pages: options?.pages ?? 1,
-  });
 }

@@ -4,7 +4,6 @@ import type { Endpoint, EndpointReply, EndpointRequest, Subject } from '@vetprac
 import type { z } from 'zod';
 
 import { callEndpoint } from '../api';
-import type { RequestArguments } from '../api';
 import { queryClient } from './queryClient';
 import type { ReadMeta } from './queryClient';
 import { loadRead } from './storedReads';
@@ -62,16 +61,6 @@ export function readQuery<E extends Endpoint>(
       return callEndpoint(endpoint, request, { token: options.token });
     },
   };
-}
-
-/** Fetches and stores a read that no screen shows yet. Offline it gives the stored copy, if any. */
-export async function prefetchRead<E extends Endpoint>(
-  endpoint: E,
-  ...[request, options]: RequestArguments<E, CacheOptions>
-): Promise<EndpointReply<E> | undefined> {
-  const query = readQuery(endpoint, request, options);
-  await queryClient.prefetchQuery(query);
-  return queryClient.getQueryData(query.queryKey);
 }
 
 /** Puts a newer reply, such as a write's, into a read. */

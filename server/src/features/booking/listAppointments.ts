@@ -1,14 +1,12 @@
 import type { EndpointInput, EndpointReply, Page, PageQuery } from '@vetpractice/contract/api';
-import {
-  PRESENT_STATES,
-  type Appointment,
-  type AppointmentDetail,
-  type listAppointmentMoves,
-  type listAppointments,
+import type {
+  Appointment,
+  AppointmentDetail,
+  listAppointmentMoves,
+  listAppointments,
 } from '@vetpractice/contract/booking';
-import { queueCutoff } from '@vetpractice/contract/checkin';
 import { addMs, HOUR_MS, type Instant } from '@vetpractice/contract/time';
-import { and, eq, gt, gte, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
 
 import { isStaffOf, visibleTo } from '../../platform/caller';
 import type { CallerContext, Context } from '../../platform/context';
@@ -18,6 +16,7 @@ import { users } from '../auth/tables';
 import { documentsOf } from '../documents/visitDocuments';
 import { findPet } from '../pets/findPet';
 import { isPlanned } from './cancelFuture';
+import { inProgress } from './queue';
 import { findAppointment, readAppointments } from './readAppointments';
 import { appointmentMoves, appointments } from './tables';
 
@@ -26,11 +25,7 @@ const HOME_LIMIT = 50;
 /** A planned visit stays for an hour after its start, for the owner who is late. */
 function isUpcoming(now: Instant): SQL {
   const ahead = and(isPlanned, gt(appointments.start, addMs(now, -HOUR_MS)));
-  const inProgress = and(
-    inArray(appointments.state, PRESENT_STATES),
-    gte(appointments.checkedInAt, queueCutoff(now)),
-  );
-  return sql`(${ahead} or ${inProgress})`;
+  return sql`(${ahead} or ${inProgress(now)})`;
 }
 
 export async function pageOfAppointments(

@@ -1,5 +1,6 @@
+import { queueCutoff } from '@vetpractice/contract/checkin';
 import type { Instant } from '@vetpractice/contract/time';
-import { sql, type AnyColumn, type Placeholder, type SQL } from 'drizzle-orm';
+import { gte, sql, type AnyColumn, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { appointments } from './tables';
@@ -8,6 +9,12 @@ type Visits = Record<'id' | 'state' | 'emergency' | 'start' | 'checkedInAt', Any
 
 export function isWaiting(visits: Visits, since: Instant | Placeholder): SQL {
   return sql`(${visits.state} = 'checked_in' and ${visits.checkedInAt} >= ${since})`;
+}
+
+/** The states are spelled out, so that the partial index on them applies. */
+export function inProgress(now: Instant): SQL {
+  const recent = gte(appointments.checkedInAt, queueCutoff(now));
+  return sql`(${appointments.state} in ('checked_in', 'called') and ${recent})`;
 }
 
 /** Emergencies first, then by the later of start and arrival, then by arrival. */

@@ -17,9 +17,10 @@ import { isStaffOf } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
 import { conflict } from '../../platform/refusal';
 import { applyMove, withLockedAppointment } from '../booking/makeMove';
+import { inProgress } from '../booking/queue';
 import { findAppointment, readAppointments } from '../booking/readAppointments';
 import { appointments } from '../booking/tables';
-import { inProgress, MAX_OWN_VISITS } from './readVisits';
+import { MAX_OWN_VISITS } from './readVisits';
 import { hasCode, verifyCode } from './verifyCode';
 
 const MESSAGES: Record<CheckinRefusal, string> = {

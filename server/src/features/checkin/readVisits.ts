@@ -1,24 +1,19 @@
 import type { EndpointInput, Page } from '@vetpractice/contract/api';
 import { type Appointment, RELEASED_STATES } from '@vetpractice/contract/booking';
-import { type listBoard, queueCutoff } from '@vetpractice/contract/checkin';
-import { dateAt, type Instant, spanOfDays } from '@vetpractice/contract/time';
-import { and, eq, gte, inArray, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import type { listBoard } from '@vetpractice/contract/checkin';
+import { dateAt, spanOfDays } from '@vetpractice/contract/time';
+import { and, eq, gte, inArray, lt, notInArray, or } from 'drizzle-orm';
 
 import { practiceFor } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
 import { keyset } from '../../platform/database/paging';
+import { inProgress } from '../booking/queue';
 import { readAppointments } from '../booking/readAppointments';
 import { appointments } from '../booking/tables';
 import { readPractice } from '../practice/readPractice';
 
 /** More than one owner brings in a day. */
 export const MAX_OWN_VISITS = 100;
-
-/** The states are spelled out, so that the partial index on them applies. */
-export function inProgress(now: Instant): SQL {
-  const recent = gte(appointments.checkedInAt, queueCutoff(now));
-  return sql`(${appointments.state} in ('checked_in', 'called') and ${recent})`;
-}
 
 export async function readOwnVisits(context: CallerContext): Promise<Page<Appointment>> {
   const own = inArray(appointments.clientId, context.caller.clientIds);

@@ -10,13 +10,13 @@ import { onlyRow } from '../../platform/database/results';
 import { ownerAndStaff, publishChange } from '../../platform/live/publish';
 import { conflict } from '../../platform/refusal';
 import { publishQueueChange, recordMove } from '../booking/makeMove';
+import { inProgress } from '../booking/queue';
 import { findAppointment } from '../booking/readAppointments';
 import { appointments } from '../booking/tables';
 import { createPet } from '../pets/createPet';
 import { lockPatient } from '../pets/lockPet';
 import { createClient } from '../pets/saveClient';
 import { readPractice } from '../practice/readPractice';
-import { inProgress } from './readVisits';
 
 /** What the visit adds to the wait of those behind it. */
 const WALK_IN_MINUTES = 15;

@@ -10,14 +10,12 @@ import { useDebounced, usePages, useRead, useStaffPractice } from '@/hooks';
 
 import { BillCard } from '../components/BillCard';
 
-const MAX_SEARCH_LENGTH = 100;
-
 export function BillingScreen(): ReactElement {
   const { t } = useTranslation();
   const scope = { of: 'practice', practiceId: useStaffPractice().id } as const;
   const [group, setGroup] = useState<InvoiceGroup>('open');
   const [text, setText] = useState('');
-  const q = useDebounced(text.trim().slice(0, MAX_SEARCH_LENGTH));
+  const q = useDebounced(text.trim());
   // A search looks through every list.
   const query = usePages(
     listInvoices,

@@ -20,13 +20,14 @@ import { Cells, FormPage, goBack } from '@/components/layout';
 import { confirm, showToast } from '@/components/modal';
 import { useFormat, useRead, useStaffPractice, useWrite, type WriteResult } from '@/hooks';
 
+import { CapacityField, DurationField, USUAL_SLOT } from '../components/SlotFields';
+
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const USUAL = {
   weekdays: [1, 2, 3, 4, 5],
   from: '09:00',
   to: '12:00',
-  durationMin: 20,
-  capacity: 1,
+  ...USUAL_SLOT,
 };
 const hoursFormSchema = openingSchema.safeExtend({ weekdays: z.array(weekdaySchema).min(1) });
 
@@ -104,17 +105,8 @@ function HoursForm({ template }: { template?: SlotTemplate }): ReactElement {
           {(field) => <field.TimeField label={t('booking.field.to')} />}
         </form.AppField>
       </Cells>
-      <form.AppField name="durationMin">
-        {(field) => <field.NumberField label={t('booking.field.durationMin')} />}
-      </form.AppField>
-      <form.AppField name="capacity">
-        {(field) => (
-          <field.NumberField
-            label={t('booking.field.capacity')}
-            help={t('booking.field.capacityHelp')}
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="durationMin">{() => <DurationField />}</form.AppField>
+      <form.AppField name="capacity">{() => <CapacityField />}</form.AppField>
       <Text variant="secondary">
         {t(template ? 'booking.hours.bookingsStay' : 'booking.hours.overlap')}
       </Text>

@@ -17,6 +17,8 @@ import { showToast } from '@/components/modal';
 import { useStaffPractice, useWrite } from '@/hooks';
 import { now } from '@/utils/clock';
 
+import { CapacityField, DurationField, USUAL_SLOT } from '../components/SlotFields';
+
 /** A day and a time on the practice's clock become the slot's start. */
 function slotFormSchema(offsets: ZoneOffsets): z.ZodType<z.input<typeof createSlot.body>> {
   return z
@@ -51,8 +53,7 @@ export function SingleSlotScreen(): ReactElement {
     defaultValues: {
       date: today,
       time: undefined as string | undefined,
-      durationMin: 20,
-      capacity: 1,
+      ...USUAL_SLOT,
     },
     submit: (slot) => create.run({ body: { ...slot, practiceId } }),
     errorFields: { practice_closed: 'date' },
@@ -72,17 +73,8 @@ export function SingleSlotScreen(): ReactElement {
       <form.AppField name="time">
         {(field) => <field.TimeField label={t('booking.field.time')} />}
       </form.AppField>
-      <form.AppField name="durationMin">
-        {(field) => <field.NumberField label={t('booking.field.durationMin')} />}
-      </form.AppField>
-      <form.AppField name="capacity">
-        {(field) => (
-          <field.NumberField
-            label={t('booking.field.capacity')}
-            help={t('booking.field.capacityHelp')}
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="durationMin">{() => <DurationField />}</form.AppField>
+      <form.AppField name="capacity">{() => <CapacityField />}</form.AppField>
     </FormPage>
   );
 }

@@ -4,7 +4,7 @@ import { type Appointment, appointmentSchema, getAppointment } from '@vetpractic
 import { CALL_POLL_MS, isOnBoard, listBoard } from '@vetpractice/contract/checkin';
 import type { Practice } from '@vetpractice/contract/practice';
 import type { CalendarDate } from '@vetpractice/contract/time';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
 import { type Pages, useGatewaySilent, useLiveEvent, usePages, useStableCallback } from '@/hooks';
 import { callApi } from '@/services/api';
@@ -37,13 +37,10 @@ export interface Board {
 export function useBoard(practice: Practice, date: CalendarDate): Board {
   const request = { query: { practiceId: practice.id, date, limit: MAX_PAGE_ROWS } };
   const query = usePages(listBoard, request, {
+    whole: true,
     appliesItself: ['appointment'],
     refetchInterval: useGatewaySilent() && CALL_POLL_MS,
   });
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
   const latestAsk = useRef(new Map<string, symbol>());
 

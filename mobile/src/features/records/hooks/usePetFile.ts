@@ -5,7 +5,6 @@ import {
   type Medication,
   type RecordEntry,
 } from '@vetpractice/contract/records';
-import { useEffect } from 'react';
 
 import { usePages, type Pages } from '@/hooks';
 
@@ -17,13 +16,7 @@ interface PetFile {
 /** Loads every page of the records, so that the whole list can be read and filtered offline. */
 export function usePetFile(petId: string): PetFile {
   const request = { params: { id: petId }, query: { limit: MAX_PAGE_ROWS } };
-  const records = usePages(listRecords, request);
+  const records = usePages(listRecords, request, { whole: true });
   const medications = usePages(listMedications, request);
-
-  const { hasNextPage, isFetching, isError, fetchNextPage, data } = records;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage({ cancelRefetch: false });
-  }, [hasNextPage, isFetching, isError, fetchNextPage, data]);
-
   return { records, medications };
 }

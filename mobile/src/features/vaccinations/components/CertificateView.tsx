@@ -16,7 +16,7 @@ import { DoseCard } from './DoseCard';
 import { Facts } from './Facts';
 import { FoldedDoses } from './FoldedDoses';
 import { MistakeSheet } from './MistakeSheet';
-import { SharePdfButton } from './SharePdfButton';
+import { ShareCertificateButton } from './ShareCertificateButton';
 import { VerifyCard } from './VerifyCard';
 
 function NextStep({ certificate }: { certificate: Certificate }): ReactElement | null {
@@ -85,7 +85,7 @@ export function CertificateView({ petId }: { petId: string }): ReactElement {
               )}
               <NextStep certificate={certificate} />
               {entries.length > 0 && (
-                <SharePdfButton certificate={certificate} updatedAt={query.dataUpdatedAt} />
+                <ShareCertificateButton certificate={certificate} updatedAt={query.dataUpdatedAt} />
               )}
             </CertificateHead>
             <Doses certificate={certificate} />
