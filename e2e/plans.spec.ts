@@ -25,6 +25,16 @@ test('Acceptance check 11: a weekly home task, once done, is due again 7 days la
   await expect(seen(phone, 'Due 18 Jan 2027')).toBeVisible();
   await expectAccessible(phone);
 
+  const box = (checked: boolean) => phone.getByRole('checkbox', { name: /Ear drops/, checked });
+  // Sooner, it would be the second half of a double tap.
+  const later = () => phone.clock.fastForward(1000);
+  await later();
+  await box(true).click();
+  await expect(phone.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+  await expect(seen(phone, 'Due 18 Jan 2027')).toBeHidden();
+  await later();
+  await box(false).click();
+
   await button(desk, /Due 18 Jan 2027/).click();
   await field(desk, 'Due on').fill('20 Jan 2027');
   await button(desk, 'Save').click();

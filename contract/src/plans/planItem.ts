@@ -98,6 +98,17 @@ export const finishPlanItem = endpoint({
   subjects: ['plan'],
 });
 
+export const reopenPlanItem = endpoint({
+  method: 'POST',
+  path: '/plan-items/:id/reopen',
+  summary: 'Take back a tick on the same day, and with it the repeat that it planned',
+  access: 'user',
+  params: idParams,
+  body: emptyBody,
+  response: planItemSchema,
+  subjects: ['plan'],
+});
+
 export const skipPlanItem = endpoint({
   method: 'POST',
   path: '/plan-items/:id/skip',

@@ -1,4 +1,4 @@
-import { addDays, addMs, daysBetween, instantFrom, MINUTE_MS, wallClock } from '../time';
+import { addDays, addMs, dateAt, daysBetween, instantFrom, MINUTE_MS, wallClock } from '../time';
 import type { CalendarDate, Instant, ZoneOffsets } from '../time';
 import type { PlanItem } from './planItem';
 
@@ -22,6 +22,15 @@ export function isUpcomingTask(item: Pick<PlanItem, 'dueOn'>, today: CalendarDat
 
 export function ownerMayFinish(item: Pick<PlanItem, 'kind'>): boolean {
   return item.kind === 'home_task';
+}
+
+/** A tick can be taken back until the practice's day ends. */
+export function mayReopen(
+  { doneAt }: Pick<PlanItem, 'doneAt'>,
+  today: CalendarDate,
+  offsets: ZoneOffsets,
+): boolean {
+  return doneAt !== null && dateAt(doneAt, offsets) === today;
 }
 
 /** The same time on the practice's clock, `repeatDays` later, also across a clock change. */

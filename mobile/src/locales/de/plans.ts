@@ -16,6 +16,7 @@ export const plans: typeof english = {
   repeats_other: 'alle {{count}} Tage',
   next: 'Als Nächstes: {{title}} · {{due}}',
   markDone: 'Als erledigt markieren: {{title}}',
+  undo: 'Rückgängig',
   doneAgain_one: 'Erledigt. Morgen wieder fällig.',
   doneAgain_other: 'Erledigt. In {{count}} Tagen wieder fällig.',
   empty: {
@@ -40,6 +41,8 @@ export const plans: typeof english = {
   },
   errors: {
     plan_item_closed: 'Dieser Eintrag ist schon erledigt oder ausgelassen',
+    plan_repeat_changed:
+      'Die nächste Wiederholung wurde inzwischen erledigt oder geändert. Deshalb bleibt dies erledigt.',
     plan_pet_deceased: 'Für ein verstorbenes Tier lässt sich nichts planen',
   },
 };

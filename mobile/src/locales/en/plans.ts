@@ -14,6 +14,7 @@ export const plans = {
   repeats_other: 'every {{count}} days',
   next: 'Next: {{title}} · {{due}}',
   markDone: 'Mark done: {{title}}',
+  undo: 'Undo',
   doneAgain_one: 'Done. Due again tomorrow.',
   doneAgain_other: 'Done. Due again in {{count}} days.',
   empty: {
@@ -38,6 +39,7 @@ export const plans = {
   },
   errors: {
     plan_item_closed: 'This item is already done or skipped',
+    plan_repeat_changed: 'The next repeat has been done or changed since, so this stays done',
     plan_pet_deceased: 'Nothing can be planned for a deceased pet',
   },
 };

@@ -5,6 +5,7 @@ import {
   finishPlanItem,
   listOpenPlanItems,
   listPlanItems,
+  reopenPlanItem,
   skipPlanItem,
   updatePlanItem,
 } from '@vetpractice/contract/plans';
@@ -39,6 +40,31 @@ test('done five times at once, a weekly task gets one successor, 7 calendar days
     { state: 'open', dueAt: '2027-03-31T21:30:00.000Z', dueOn: '2027-03-31', repeatDays: 7 },
     { id: task.id, state: 'done', doneAt: '2027-03-24T22:30:00.000Z' },
   ]);
+});
+
+test('a tick is taken back with its repeat, unless that has changed or the day is over', async () => {
+  const { owner, plan, list } = await patient();
+  const task = await plan('Ear drops', '2027-03-20T08:00:00Z', { repeatDays: 7 });
+  const refusal = async (item) => (await owner.attempt(reopenPlanItem, on(item))).body.code;
+  await owner.call(finishPlanItem, on(task));
+  expect((await (await practice.owner()).attempt(reopenPlanItem, on(task))).status).toBe(404);
+  await Promise.all([1, 2, 3].map(() => owner.call(reopenPlanItem, on(task))));
+  expect((await list()).items).toEqual([task]);
+
+  await owner.call(finishPlanItem, on(task));
+  const [repeat] = (await list()).items;
+  await manager.call(updatePlanItem, { ...on(repeat), body: { title: 'Ear drops, left only' } });
+  expect(await refusal(task)).toBe('plan_repeat_changed');
+  expect((await list()).items).toMatchObject([{ id: repeat.id }, { state: 'done' }]);
+
+  const treatment = await plan('Stitches out', '2027-03-24T08:00:00Z', { kind: 'treatment' });
+  await manager.call(finishPlanItem, on(treatment));
+  expect(await refusal(treatment)).toBe('forbidden');
+
+  await owner.call(finishPlanItem, on(repeat));
+  await world.setNow('2027-03-24T23:00:00.000Z');
+  expect(await refusal(repeat)).toBe('undo_too_late');
+  await world.setNow('2027-03-24T22:30:00.000Z');
 });
 
 test('only staff close treatments, edit and skip; a skipped item is final', async () => {

@@ -4,6 +4,7 @@ import {
   getPlanItem,
   listOpenPlanItems,
   listPlanItems,
+  reopenPlanItem,
   skipPlanItem,
   updatePlanItem,
 } from '@vetpractice/contract/plans';
@@ -13,6 +14,7 @@ import { route } from '../../platform/http/route';
 import { closePlanItem } from './closePlanItem';
 import { addPlanItem, editPlanItem } from './editPlan';
 import { findPlanItem, pageOfOpenItems, pageOfPlan } from './readPlan';
+import { undoTick } from './undoTick';
 
 export const plansFeature: Feature = {
   routes: [
@@ -22,6 +24,7 @@ export const plansFeature: Feature = {
     route(getPlanItem, (context, { params }) => findPlanItem(context, params.id)),
     route(updatePlanItem, editPlanItem),
     route(finishPlanItem, (context, { params }) => closePlanItem(context, params.id, 'done')),
+    route(reopenPlanItem, (context, { params }) => undoTick(context, params.id)),
     route(skipPlanItem, (context, { params }) => closePlanItem(context, params.id, 'skipped')),
   ],
 };

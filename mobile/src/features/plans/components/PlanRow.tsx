@@ -1,9 +1,14 @@
-import { ownerMayFinish, type PlanItem, type PlanKind } from '@vetpractice/contract/plans';
+import {
+  mayReopen,
+  ownerMayFinish,
+  type PlanItem,
+  type PlanKind,
+} from '@vetpractice/contract/plans';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, type IconName } from '@/components/common';
-import { useMode } from '@/hooks';
+import { useMode, usePractice, usePracticeToday } from '@/hooks';
 
 import { useDueText } from '../hooks/useDueText';
 import { FinishBox } from './FinishBox';
@@ -34,6 +39,9 @@ export const PlanRow = memo(function PlanRow({
   const { t } = useTranslation();
   const { text, overdue } = useDueText(item);
   const mayFinish = useMode() === 'staff' || ownerMayFinish(item);
+  const today = usePracticeToday(item.practiceId);
+  const offsets = usePractice(item.practiceId)?.offsets ?? [];
+  const tickable = item.state === 'open' || mayReopen(item, today, offsets);
   const about = [
     withPet ? item.petName : t(`plans.kinds.${item.kind}`),
     item.state === 'open' && item.repeatDays && t('plans.repeats', { count: item.repeatDays }),
@@ -48,7 +56,7 @@ export const PlanRow = memo(function PlanRow({
       title={item.title}
       subtitle={`${text}\n${about.filter(Boolean).join(' · ')}`}
       onPress={onOpen && (() => onOpen(item))}
-      control={item.state === 'open' && mayFinish && <FinishBox item={item} />}
+      control={tickable && mayFinish && <FinishBox item={item} />}
     />
   );
 });
