@@ -4,7 +4,7 @@ import { createDocumentTemplate } from '@vetpractice/contract/documents';
 import { bookVisit, usualReason } from '../server/test/fixtures/booking';
 import { signDocuments } from '../server/test/fixtures/documents';
 import { button, DESK, expect, expectAccessible, field, seen, test } from './support';
-import { drawSignature, signDocument } from './support/signing';
+import { answerHistory, drawSignature, signDocument } from './support/signing';
 
 test('an owner signs four documents in one flow, reads one again, and finds the answers next time', async ({
   practice,
@@ -35,7 +35,9 @@ test('an owner signs four documents in one flow, reads one again, and finds the 
 
   await page.reload();
   await expect(field(page, 'Weight in kg')).toHaveValue('12.5');
-  await signDocument(page, 'Medical history form');
+  await expect(page.getByRole('img', { name: 'Your signature' })).toBeVisible();
+  await answerHistory(page);
+  await button(page, 'Submit').click();
   await expect(seen(page, 'All signed')).toBeVisible();
   await expectAccessible(page);
 

@@ -20,13 +20,15 @@ function choose(page: Page, question: string, answer: string) {
     .click();
 }
 
+export async function answerHistory(page: Page) {
+  await choose(page, 'appetite', 'Normal');
+  await choose(page, 'any medication', 'No');
+}
+
 /** Waits for the document of that title, answers the sample history's questions, signs and submits. */
 export async function signDocument(page: Page, title: string) {
   await page.getByRole('heading', { name: title }).waitFor();
-  if (title === 'Medical history form') {
-    await choose(page, 'appetite', 'Normal');
-    await choose(page, 'any medication', 'No');
-  }
+  if (title === 'Medical history form') await answerHistory(page);
   await drawSignature(page);
   await button(page, 'Submit').click();
 }

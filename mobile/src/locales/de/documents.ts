@@ -26,7 +26,10 @@ export const documents: typeof english = {
   noAnswer: 'Keine Angabe',
   yourSignature: 'Ihre Unterschrift',
   signaturePad: 'Unterschriftsfeld',
-  signatureHelp: 'Unterschreiben Sie im Feld. Am Empfang geht es auch auf Papier.',
+  signatureHelp:
+    'Unterschreiben Sie im Feld mit Finger oder Maus. Wenn das nicht geht, unterschreiben Sie am Empfang auf Papier und werden dort eingecheckt.',
+  signatureKept:
+    'Sie haben schon unterschrieben, aber noch nicht abgeschickt. Zum Ändern löschen Sie die Unterschrift.',
   clearSignature: 'Unterschrift löschen',
   submit: 'Absenden',
   signNow: 'Jetzt unterschreiben',

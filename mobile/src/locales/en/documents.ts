@@ -24,7 +24,9 @@ export const documents = {
   noAnswer: 'No answer',
   yourSignature: 'Your signature',
   signaturePad: 'Signature pad',
-  signatureHelp: 'Sign in the box. You can also sign on paper at reception.',
+  signatureHelp:
+    'Sign in the box with a finger or the mouse. If you can’t, sign on paper at reception: they check you in.',
+  signatureKept: 'You signed earlier, and have not sent it yet. Clear it to sign again.',
   clearSignature: 'Clear signature',
   submit: 'Submit',
   signNow: 'Sign now',

@@ -1,15 +1,13 @@
-import { type DocumentDetail, SIGNATURE_LINE_WIDTH } from '@vetpractice/contract/documents';
+import type { DocumentDetail } from '@vetpractice/contract/documents';
 import { type Instant, wallClock } from '@vetpractice/contract/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { Card, Text } from '@/components/common';
-import { palette } from '@/constants';
 import { useFormat, usePractice } from '@/hooks';
 
-const PICTURE_HEIGHT = 110;
+import { SignaturePicture } from './SignaturePicture';
 
 /** The signature, and who signed and accepted when. */
 export function SigningRecord({ document }: { document: DocumentDetail }): ReactElement {
@@ -28,20 +26,7 @@ export function SigningRecord({ document }: { document: DocumentDetail }): React
     <Card title={t('documents.signature')}>
       {signature && (
         <View accessible role="img" aria-label={t('documents.signatureOf', { name: signedBy })}>
-          <Svg
-            height={PICTURE_HEIGHT}
-            width="100%"
-            viewBox={`0 0 ${signature.width} ${signature.height}`}
-          >
-            <Path
-              d={signature.path}
-              fill="none"
-              stroke={palette.ink}
-              strokeWidth={SIGNATURE_LINE_WIDTH}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
+          <SignaturePicture {...signature} />
         </View>
       )}
       <Text variant="secondary">

@@ -20,14 +20,14 @@ import { type Stored, useWrite } from '@/hooks';
 import { AnswerField, type SigningValues } from './AnswerField';
 import { SignatureField } from './SignatureField';
 
-export type AnswersDraft = Stored<SigningValues['answers']>;
+export type SigningDraft = Stored<SigningValues>;
 
 interface SigningStepProps {
   title: string;
   step: number;
   steps: number;
   document: DocumentToSign;
-  draft: AnswersDraft;
+  draft: SigningDraft;
   onSigned: () => void;
 }
 
@@ -47,9 +47,9 @@ export function SigningStep({
   const [defaultValues] = useState<SigningValues>(() => ({
     answers: {
       ...Object.fromEntries(fields.map((field) => [field.key, null])),
-      ...fittingAnswers(fields, draft.value ?? lastAnswers ?? {}),
+      ...fittingAnswers(fields, draft.value?.answers ?? lastAnswers ?? {}),
     },
-    signature: [],
+    signature: signatureSchema.safeParse(draft.value?.signature).data ?? [],
   }));
   const schema = useMemo(
     () => z.object({ answers: answersTo(fields), signature: signatureSchema }),
@@ -66,11 +66,11 @@ export function SigningStep({
     },
   });
 
-  const answers = useStore(form.store, (state) => state.values.answers);
+  const values = useStore(form.store, (state) => state.values);
   const keepDraft = draft.save;
   useEffect(() => {
-    if (answers !== defaultValues.answers) keepDraft(answers);
-  }, [answers, defaultValues, keepDraft]);
+    if (values !== defaultValues) keepDraft(values);
+  }, [values, defaultValues, keepDraft]);
 
   // A long document has its first fault out of sight when Submit is tapped.
   const attempts = useStore(form.store, (state) => state.submissionAttempts);

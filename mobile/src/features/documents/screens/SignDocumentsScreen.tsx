@@ -8,7 +8,7 @@ import { goBack, Page } from '@/components/layout';
 import { useRead, useStored } from '@/hooks';
 
 import { DocumentList } from '../components/DocumentList';
-import { type AnswersDraft, SigningStep } from '../components/SigningStep';
+import { type SigningDraft, SigningStep } from '../components/SigningStep';
 
 type Params = {
   appointmentId: string;
@@ -30,7 +30,7 @@ export function SignDocumentsScreen(): ReactElement {
   );
   const pending = pendingOf(documents);
   const current = pending.find((each) => each.id === first) ?? pending[0];
-  const draft: AnswersDraft = useStored(`answers/${current?.id}`);
+  const draft: SigningDraft = useStored(`signing/${current?.id}`);
   const leave = (): void => (then === 'checkin' ? router.dismissTo('/checkin') : goBack());
 
   if (!visit.data || (current && !draft.loaded)) {
