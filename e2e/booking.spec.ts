@@ -72,6 +72,28 @@ test('Acceptance check 5: the second owner sees "Slot just taken", and keeps wha
   ]);
 });
 
+test("the browser's back button goes back one step at a time, and then leaves", async ({
+  practice,
+  owner,
+  openPage,
+}) => {
+  await publishSlot(practice);
+  await Promise.all([addDog(owner), addDog(owner, 'Luna')]);
+  const page = await openPage(owner, '/appointments');
+  await button(page, 'Book appointment').click();
+  await radio(page, /Luna/).click();
+  await chooseEarliest(page);
+  await expect(seen(page, 'Is this right?')).toBeVisible();
+
+  for (const prompt of ['When suits you?', 'What brings Luna in?', 'Who is the visit for?']) {
+    await page.goBack();
+    await expect(seen(page, prompt)).toBeVisible();
+    await expect(page).toHaveURL('/book');
+  }
+  await page.goBack();
+  await expect(seen(page, 'No upcoming appointments')).toBeVisible();
+});
+
 test('a new practice publishes its hours, invites an owner, confirms the request, and the owner moves it', async ({
   world,
   practice,

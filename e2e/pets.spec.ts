@@ -24,7 +24,7 @@ test('Acceptance check 3: a birth date tomorrow is rejected, and the corrected p
   await field(page, 'Birth date').fill('3.4.2022');
   await button(page, 'Save').click();
   await expect(page).toHaveURL('/pets');
-  await expect(button(page, /^Bruno Dog · 4 years/)).toBeVisible();
+  await expect(button(page, /^Bruno Dog · 4\syears/)).toBeVisible();
   await expectAccessible(page);
 });
 

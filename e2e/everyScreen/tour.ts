@@ -29,6 +29,9 @@ async function openTab(openPage: OpenPage, person: Person | null, variant: Varia
   const underWay = new Set<Request>();
   const errors: string[] = [];
   page.on('request', (request) => underWay.add(request));
+  // What the last page had asked for never ends.
+  devTools.on('Page.frameNavigated', ({ frame }) => frame.parentId ?? underWay.clear());
+  await devTools.send('Page.enable');
   page.on('requestfinished', (request) => underWay.delete(request));
   page.on('requestfailed', (request) => underWay.delete(request));
   page.on('dialog', (leaveWarning) => void leaveWarning.accept());
@@ -55,8 +58,6 @@ async function openTab(openPage: OpenPage, person: Person | null, variant: Varia
 
   async function open(address: string) {
     await page.context().setOffline(false);
-    await page.goto('about:blank');
-    underWay.clear();
     await page.goto(address);
     await settle();
   }
@@ -71,6 +72,7 @@ async function saveScreenshot(page: Page, variant: Variant, name: string) {
     const scrollers = [...top.querySelectorAll('*')].filter((each) =>
       /auto|scroll/.test(getComputedStyle(each).overflowY),
     );
+    if (top === document) scrollers.push(document.documentElement);
     return Math.max(0, ...scrollers.map((each) => each.scrollHeight - each.clientHeight));
   });
   await page.setViewportSize({ width, height: Math.min(height + hidden, TALLEST_SCREENSHOT) });
@@ -98,9 +100,12 @@ export async function tour(stops: Stop[], openPage: OpenPage, variant: Variant, 
         shown.add(routeFileAt(page.url()));
       }
       // Something that is still fading or sliding in looks like a fault.
-      await expect.poll(() => findFaults(page), { timeout: 10_000 }).toEqual([]);
+      await expect(async () => {
+        const found = await findFaults(page);
+        if (found.length > 0) throw new Error(found.join('; '));
+      }).toPass({ timeout: 10_000 });
     } catch (error) {
-      errors.push((error as Error).message);
+      errors.push((error as Error).message.split('\n\nCall Log')[0]);
     }
     if (pictures) await saveScreenshot(page, variant, name);
     faults.push(...errors.splice(0).map((text) => `${name}: ${text}`));

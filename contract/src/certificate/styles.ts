@@ -1,6 +1,6 @@
 const SHARED = `
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-html { font: 15px/1.45 'Noto Sans', system-ui, sans-serif; color: #1a1a1a; background: #fff; overflow-wrap: anywhere; font-variant-ligatures: none; }
+html { font: 93.75%/1.45 'Noto Sans', system-ui, sans-serif; color: #1a1a1a; background: #fff; overflow-wrap: anywhere; font-variant-ligatures: none; }
 h2 { font-size: 1.05rem; }
 a { color: inherit; text-decoration: none; }
 small, dt, footer, .note, .columns, .caption span, .verify p { color: #666; font-size: .87rem; font-weight: 400; }
@@ -65,6 +65,13 @@ const SCREEN = `
   td.status { grid-area: 1 / 2; }
   td.batch, td.vetName { order: 1; }
   td[data-label]::before { content: attr(data-label); display: block; color: #666; font-size: .87rem; font-weight: 400; }
+}
+@media screen and (max-width: 18rem) {
+  main { padding-inline: 18px; }
+  .pet { font-size: 1.2rem; }
+  .boxes section, .standing, tbody { padding: 16px; }
+  dl, tbody tr { grid-template-columns: 1fr; }
+  tr td.status { grid-area: 2 / 1; text-align: left; }
 }`;
 
 export const PAGE_STYLES = SHARED + PAPER + SCREEN;

@@ -30,3 +30,13 @@ export const typeScale = {
 } as const;
 
 export type TextVariant = keyof typeof typeScale;
+
+/** Type that is large already grows less with the user's text size, and stays above body text. */
+export const growthLimits: Partial<Record<TextVariant, number>> = {
+  poster: 1,
+  figure: 1.2,
+  headline: 1.3,
+  heading: 1.4,
+  pageTitle: 1.6,
+  cardTitle: 1.8,
+};

@@ -6,6 +6,7 @@ import { corner, measure, palette, space } from '@/constants';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 interface BannerProps {
   icon: IconName;
@@ -16,11 +17,14 @@ interface BannerProps {
 
 /** The one thing to do now, such as checking in. */
 export function Banner({ icon, title, message, onPress }: BannerProps): ReactElement {
+  const roomy = !useIsCramped();
   return (
     <Touchable onPress={onPress} style={styles.banner}>
-      <View style={styles.tile}>
-        <Icon name={icon} size={24} color="deepBlue" />
-      </View>
+      {roomy && (
+        <View style={styles.tile}>
+          <Icon name={icon} size={24} color="deepBlue" />
+        </View>
+      )}
       <View style={styles.words}>
         <Text variant="cardTitle">{title}</Text>
         {Boolean(message) && (

@@ -7,6 +7,7 @@ import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { PillButton, TONE_ICONS } from './Pills';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 interface CalloutProps {
   tone?: Tone;
@@ -24,13 +25,14 @@ export function Callout({
   action,
 }: CalloutProps): ReactElement {
   const { ground, text } = tones[tone];
+  const cramped = useIsCramped();
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}
-      style={[styles.callout, { backgroundColor: palette[ground] }]}
+      style={[styles.callout, !cramped && styles.across, { backgroundColor: palette[ground] }]}
     >
       <Icon name={icon} size={22} color={tone === 'warm' ? 'attention' : text} />
-      <View style={styles.words}>
+      <View style={[styles.words, !cramped && styles.fill]}>
         {Boolean(title) && (
           <Text variant="rowTitle" color={text}>
             {title}
@@ -48,10 +50,11 @@ export function Callout({
 const styles = StyleSheet.create({
   callout: {
     borderRadius: corner.listCard,
-    flexDirection: 'row',
     gap: space.md,
     paddingHorizontal: space.block,
     paddingVertical: space.lg,
   },
-  words: { alignItems: 'flex-start', flex: 1, gap: space.hair },
+  across: { flexDirection: 'row' },
+  words: { alignItems: 'flex-start', gap: space.hair },
+  fill: { flex: 1 },
 });

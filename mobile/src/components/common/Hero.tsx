@@ -5,6 +5,10 @@ import { corner, measure, palette, space } from '@/constants';
 
 import { type Status, StatusPill } from './Pills';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
+
+/** Longer than this, a name would fill the card at heading size. */
+const LONG_TITLE = 18;
 
 interface HeroProps {
   avatar?: ReactNode;
@@ -16,13 +20,14 @@ interface HeroProps {
 }
 
 export function Hero({ avatar, title, subtitle, status, children }: HeroProps): ReactElement {
+  const cramped = useIsCramped();
   return (
     <View style={styles.hero}>
       <View style={[styles.disc, styles.upperDisc]} />
       <View style={[styles.disc, styles.lowerDisc]} />
       {avatar}
-      <View style={styles.words}>
-        <Text variant="heading" heading={2}>
+      <View style={[styles.words, cramped && styles.below]}>
+        <Text variant={title.length > LONG_TITLE ? 'pageTitle' : 'heading'} heading={2}>
           {title}
         </Text>
         {Boolean(subtitle) && <Text>{subtitle}</Text>}
@@ -53,6 +58,7 @@ const styles = StyleSheet.create({
   disc: { backgroundColor: palette.glaze, borderRadius: corner.round, position: 'absolute' },
   upperDisc: { height: 170, right: -48, top: -72, width: 170 },
   lowerDisc: { bottom: -58, height: 110, right: 64, width: 110 },
-  words: { flexBasis: 120, flexGrow: 1 },
+  words: { flexBasis: 150, flexGrow: 1 },
+  below: { flexBasis: '100%' },
   status: { marginTop: space.sm },
 });

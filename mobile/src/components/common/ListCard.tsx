@@ -6,6 +6,7 @@ import { corner, palette, space } from '@/constants';
 import { type Status, StatusPill } from './Pills';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 interface ListCardProps {
   /** At top left: usually the date or time. */
@@ -33,6 +34,7 @@ export function ListCard({
   children,
 }: ListCardProps): ReactElement {
   const Frame = onPress ? Touchable : View;
+  const cramped = useIsCramped();
   return (
     <View style={styles.card}>
       <Frame {...(onPress && { onPress })} style={styles.face}>
@@ -44,9 +46,9 @@ export function ListCard({
             {status && <StatusPill {...status} />}
           </View>
         )}
-        <View style={styles.main}>
-          {leading}
-          <View style={styles.words}>
+        <View style={[styles.main, cramped && styles.wrapped]}>
+          {!cramped && leading}
+          <View style={cramped ? styles.wideWords : styles.words}>
             <Text variant="cardTitle">{title}</Text>
             {Boolean(summary) && <Text variant="secondary">{summary}</Text>}
           </View>
@@ -82,5 +84,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   main: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
+  wrapped: { flexWrap: 'wrap', rowGap: space.xs },
+  // A chevron still fits beside it; an amount goes below.
+  wideWords: { flexBasis: '80%', flexGrow: 1 },
   words: { flex: 1 },
 });

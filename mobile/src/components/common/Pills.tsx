@@ -44,13 +44,14 @@ const FACE_TEXT = { wash: 'deepBlue', outlined: 'ink', chosen: 'ink' } satisfies
 
 interface PillFaceProps extends Pick<Action, 'label' | 'icon'> {
   look: keyof typeof FACE_TEXT;
+  maxFontSizeMultiplier?: number;
 }
 
-function PillFace({ label, icon, look }: PillFaceProps): ReactElement {
+function PillFace({ label, icon, look, maxFontSizeMultiplier }: PillFaceProps): ReactElement {
   return (
     <View style={[styles.face, styles[look]]}>
       {icon && <Icon name={icon} size={16} color={look === 'chosen' ? 'ink' : 'deepBlue'} />}
-      <Text variant="label" color={FACE_TEXT[look]}>
+      <Text variant="label" color={FACE_TEXT[look]} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
     </View>
@@ -64,7 +65,7 @@ export function PillButton({
   disabled,
   accessibilityLabel,
   ...face
-}: Action & { outlined?: boolean }): ReactElement {
+}: Action & { outlined?: boolean; maxFontSizeMultiplier?: number }): ReactElement {
   return (
     <Touchable
       aria-label={accessibilityLabel ?? face.label}
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
   status: {
     alignItems: 'center',
     alignSelf: 'flex-start',
-    borderRadius: corner.round,
+    borderRadius: corner.group,
     flexDirection: 'row',
     gap: space.xxs,
     maxWidth: '100%',
@@ -119,12 +120,14 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     flexShrink: 1,
     justifyContent: 'center',
+    maxWidth: '100%',
     minHeight: measure.target,
     minWidth: measure.target,
   },
   face: {
     alignItems: 'center',
-    borderRadius: corner.round,
+    // Round on one line, and clear of the words on several.
+    borderRadius: corner.group,
     borderWidth: 1,
     flexDirection: 'row',
     gap: space.xs,

@@ -6,6 +6,7 @@ import { corner, measure, palette, space, type Tone } from '@/constants';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 interface RowProps {
   title: string;
@@ -35,10 +36,11 @@ export function Row({
   disabled,
 }: RowProps): ReactElement {
   const Frame = onPress ? Touchable : View;
+  const roomy = !useIsCramped();
   return (
     <View style={styles.row}>
       <Frame {...(onPress && { onPress, disabled })} style={[styles.row, styles.face]}>
-        {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
+        {roomy && (leading ?? (icon && <IconDisc name={icon} tone={tone} />))}
         <View style={styles.content}>
           <View style={styles.words}>
             <Text variant="rowTitle">{title}</Text>

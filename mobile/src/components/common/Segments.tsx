@@ -7,6 +7,19 @@ import type { ChooserProps } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A page may mount its segments anew to show the chosen one, which then takes the focus back. */
+let switching: string | undefined;
+
+function noteSwitch(label: string): void {
+  switching = label;
+}
+
+function resumeFocus(label: string, segment: View | null): void {
+  if (!segment || switching !== label) return;
+  switching = undefined;
+  segment.focus();
+}
+
 /** Switches what a page shows (`tab`), or sets a value (`radio`). */
 export function Segments<Value>({
   label,
@@ -26,7 +39,11 @@ export function Segments<Value>({
             role={role}
             {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: chosen }}
             disabled={disabled}
-            onPress={() => onChange(option.value)}
+            ref={chosen ? (segment) => resumeFocus(label, segment) : undefined}
+            onPress={() => {
+              if (!chosen && role === 'tab') noteSwitch(label);
+              onChange(option.value);
+            }}
             style={styles.segment}
           >
             <View style={[styles.pill, chosen && styles.chosen]}>

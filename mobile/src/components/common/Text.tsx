@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { type Hue, palette, type TextVariant, typeScale } from '@/constants';
+import { growthLimits, type Hue, palette, type TextVariant, typeScale } from '@/constants';
 
 import { atFontScale } from './fontScale';
 
@@ -19,6 +19,7 @@ export function Text({
   color = variant === 'secondary' || variant === 'caption' ? 'grey' : 'ink',
   centered,
   heading,
+  maxFontSizeMultiplier = growthLimits[variant],
   style,
   ...props
 }: TextProps): ReactElement {
@@ -33,8 +34,9 @@ export function Text({
           centered && styles.centered,
           style,
         ],
-        props.maxFontSizeMultiplier ?? undefined,
+        maxFontSizeMultiplier ?? undefined,
       )}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
     />
   );
@@ -42,6 +44,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
   centered: { textAlign: 'center' },
 });

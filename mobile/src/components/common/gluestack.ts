@@ -31,6 +31,7 @@ export const gluestackConfig = {
         flexDirection: 'row',
         justifyContent: 'center',
         gap: '$sm',
+        maxWidth: '100%',
         paddingHorizontal: '$block',
         paddingVertical: '$xs',
         variants: {

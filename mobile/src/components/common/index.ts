@@ -22,3 +22,4 @@ export * from './StateViews';
 export * from './Text';
 export * from './Toggles';
 export * from './Touchable';
+export * from './useIsCramped';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, measure, palette, space } from '@/constants';
 
-import { type Choice, type ChooserProps, Icon, Text, Touchable } from '../common';
+import { type Choice, type ChooserProps, Icon, Text, Touchable, useIsCramped } from '../common';
 
 export interface ChoiceBoxesProps<Value> extends ChooserProps<Value> {
   options: readonly (Choice<Value> & { detail?: string; picture?: ReactNode })[];
@@ -19,6 +19,7 @@ export function ChoiceBoxes<Value>({
   disabled,
   stacked,
 }: ChoiceBoxesProps<Value>): ReactElement {
+  const roomy = !useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, !stacked && styles.across]}>
       {options.map((option) => {
@@ -32,7 +33,7 @@ export function ChoiceBoxes<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.box, stacked ? styles.row : styles.cell, chosen && styles.chosen]}
           >
-            {option.picture ?? (option.icon && <Icon name={option.icon} />)}
+            {(roomy && option.picture) || (option.icon && <Icon name={option.icon} />)}
             <View style={stacked ? styles.rowWords : styles.cellWords}>
               <Text variant={stacked ? 'rowTitle' : 'control'} centered={!stacked}>
                 {option.label}

@@ -32,6 +32,7 @@ export function CodeField({ autoFocus, submits, ...frame }: CodeFieldProps): Rea
         aria-label={frame.label}
         value={value}
         onChangeText={change}
+        onSubmitEditing={() => void form.handleSubmit()}
         cellCount={DIGITS}
         // A pasted code may come with spaces.
         maxLength={undefined}

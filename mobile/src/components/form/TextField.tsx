@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ENTER_ALWAYS_SUBMITS } from '../common/keyboard';
 import { focusers, useBinding, useFieldContext } from './binding';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 export type TextFieldProps = Omit<TextBoxProps, 'value' | 'onChange' | 'error' | 'ref'> & {
-  /** Enter sends the form: for its last field. */
+  /** A phone's return key sends the form: for its last field. */
   submits?: boolean;
 };
 
@@ -14,8 +15,9 @@ export function FormTextBox({ submits, ...props }: TextFieldProps & TextBoxProps
   return (
     <TextBox
       ref={(input) => void focusers.set(field.store, () => input?.focus())}
-      {...(submits && {
+      {...((submits || (ENTER_ALWAYS_SUBMITS && !props.multiline)) && {
         enterKeyHint: 'done',
+        blurOnSubmit: !ENTER_ALWAYS_SUBMITS,
         onSubmitEditing: () => void field.form.handleSubmit(),
       })}
       {...props}

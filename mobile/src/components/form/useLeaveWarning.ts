@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { i18n } from '@/locales';
 
+import { undoBrowserBack } from '../layout/backButton';
 import { confirm } from '../modal';
 import { useUnloadWarning } from './useUnloadWarning';
 
@@ -20,6 +21,7 @@ export function useLeaveWarning(unsaved: boolean): void {
   const navigation = useNavigation();
   useUnloadWarning(unsaved);
   usePreventRemove(unsaved, ({ data }) => {
+    undoBrowserBack(data.action);
     void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
   });
 }

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { gluestackConfig, ThemeProvider } from '../common/gluestack';
+import { useControlKeys } from '../common/keyboard';
 import { OverlayHost } from '../modal';
 
 export function DesignProvider({ children }: { children: ReactNode }): ReactElement {
+  useControlKeys();
   return (
     <ThemeProvider config={gluestackConfig}>
       {children}

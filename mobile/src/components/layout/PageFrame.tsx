@@ -1,9 +1,11 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useRef, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, space } from '@/constants';
+import { measure, palette, space } from '@/constants';
 
+import { usePageFocus } from '../common/keyboard';
+import { useToastsAbove } from '../modal/toastFloor';
 import { useColumnStyle } from './pageWidth';
 
 export interface PageBodyProps {
@@ -55,8 +57,13 @@ export function PageFrame({
   const insets = useSafeAreaInsets();
   const column = [useColumnStyle(narrow), { paddingHorizontal: gutter }];
   const pull = usePullToRefresh(onRefresh);
+  const page = useRef<View>(null);
+  usePageFocus(page);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastsAbove(insets.bottom + (aboveTabs ? measure.tabBar : 0) + (footer ? footerHeight : 0));
   return (
     <View
+      ref={page}
       style={[
         styles.page,
         { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom },
@@ -79,7 +86,14 @@ export function PageFrame({
         ) : (
           <View style={[styles.body, styles.fill, column]}>{children}</View>
         )}
-        {Boolean(footer) && <View style={[styles.footer, column]}>{footer}</View>}
+        {Boolean(footer) && (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, column]}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -52,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
         <View style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</View>
       )}
       onEndReached={query.loadMore}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHOR}
       style={styles.list}

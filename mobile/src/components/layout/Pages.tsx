@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, palette, space } from '@/constants';
 
-import { type Action, Text } from '../common';
+import { type Action, Text, useIsCramped } from '../common';
+import { usePreviousStep } from './usePreviousStep';
 import { type PageBodyProps, PageFrame } from './PageFrame';
 import { PushedTopBar, type PushedTopBarProps, TabTopBar } from './TopBar';
 
@@ -37,7 +38,7 @@ interface StepPageProps extends PageBodyProps, Pick<PushedTopBarProps, 'title' |
   steps: number;
 }
 
-/** One question of several. */
+/** One question of several. `onBack` leads to the one before, from the system's back button too. */
 export function StepPage({
   title,
   onBack,
@@ -48,9 +49,11 @@ export function StepPage({
   ...body
 }: StepPageProps): ReactElement {
   const { t } = useTranslation();
+  const gutter = useIsCramped() ? space.gutter : space.stepGutter;
   const bar = <PushedTopBar narrow title={title} onBack={onBack} />;
+  usePreviousStep(onBack);
   return (
-    <PageFrame narrow gutter={space.stepGutter} bar={bar} {...body}>
+    <PageFrame narrow gutter={gutter} bar={bar} {...body}>
       <View style={styles.opening}>
         <Text variant="heading" heading={2} centered aria-live="polite">
           {prompt}

@@ -8,6 +8,9 @@ import { measure, space } from '@/constants';
 import { type Action, IconButton, Mark, PillButton, Text } from '../common';
 import { useColumnStyle } from './pageWidth';
 
+/** The bar stays on screen, so it leaves large text's room to the page. */
+const BAR_TEXT = { maxFontSizeMultiplier: 1.3 };
+
 /** A page opened from a link has nothing behind it, and goes to `fallback`. */
 export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
@@ -19,10 +22,10 @@ export function TabTopBar({ title, action }: { title: string; action?: Action })
   return (
     <View style={[styles.bar, styles.tabBar, useColumnStyle()]}>
       <Mark />
-      <Text variant="pageTitle" heading={1} numberOfLines={1} style={styles.tabTitle}>
+      <Text {...BAR_TEXT} variant="pageTitle" heading={1} numberOfLines={1} style={styles.tabTitle}>
         {title}
       </Text>
-      {action && <PillButton {...action} />}
+      {action && <PillButton {...BAR_TEXT} {...action} />}
       <IconButton
         icon="settings-outline"
         label={t('common.settings')}
@@ -55,11 +58,18 @@ export function PushedTopBar({
       <View style={styles.edge}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       </View>
-      <Text variant="cardTitle" heading={1} numberOfLines={2} centered style={styles.title}>
+      <Text
+        {...BAR_TEXT}
+        variant="cardTitle"
+        heading={1}
+        numberOfLines={2}
+        centered
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={[styles.edge, styles.end, action && styles.withAction]}>
-        {accessory ?? (action && <PillButton {...action} />)}
+        {accessory ?? (action && <PillButton {...BAR_TEXT} {...action} />)}
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, measure, palette, space } from '@/constants';
 
-import { Mark, Text } from '../common';
+import { Mark, Text, useIsCramped } from '../common';
 
 interface WelcomePageProps {
   title: string;
@@ -15,6 +15,7 @@ interface WelcomePageProps {
 /** The frame of every page before sign-in. */
 export function WelcomePage({ title, message, children }: WelcomePageProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const paddingHorizontal = useIsCramped() ? space.gutter : space.stepGutter;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.field}>
       <View style={[styles.disc, styles.blueDisc]} />
@@ -30,7 +31,9 @@ export function WelcomePage({ title, message, children }: WelcomePageProps): Rea
             <Mark size={72} />
           </View>
         </View>
-        <View style={[styles.panel, { paddingBottom: insets.bottom + space.air }]}>
+        <View
+          style={[styles.panel, { paddingHorizontal, paddingBottom: insets.bottom + space.air }]}
+        >
           <View style={styles.words}>
             <Text variant="heading" heading={1}>
               {title}

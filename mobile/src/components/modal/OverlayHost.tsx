@@ -13,7 +13,7 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
  * Shows toasts and dialogs. A modal covers everything outside it, so each one mounts a host of its
  * own, and the newest takes over.
  */
-export function OverlayHost(): ReactElement | null {
+export function OverlayHost({ inModal = false }: { inModal?: boolean }): ReactElement | null {
   const id = useId();
   const onTop = useHosts(({ ids }) => ids.at(-1) === id);
   const { ToastStack } = useAnimatedParts();
@@ -31,7 +31,7 @@ export function OverlayHost(): ReactElement | null {
   return (
     <>
       <ConfirmDialog />
-      {ToastStack && <ToastStack />}
+      {ToastStack && <ToastStack inModal={inModal} />}
     </>
   );
 }

@@ -3,6 +3,8 @@ import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 
 import { palette } from '@/constants';
 
+import { useReturnFocus } from '../common/keyboard';
+
 interface ScrimProps {
   label: string;
   /** Android's back button and the Escape key. */
@@ -11,6 +13,7 @@ interface ScrimProps {
 }
 
 export function Scrim({ label, onClose, children }: ScrimProps): ReactElement {
+  useReturnFocus();
   return (
     <Modal
       transparent

@@ -1,18 +1,24 @@
 import { type ReactElement, useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { measure } from '@/constants';
 
 import { WaitView } from '../common';
+import { CentredSurface } from './CentredSurface';
 import { OverlayHost } from './OverlayHost';
 import { Scrim } from './Scrim';
-import type { SheetSurfaceProps } from './SheetSurface';
+import type { SheetProps } from './SheetContent';
 import { loadAnimatedParts, useAnimatedParts } from './useAnimatedParts';
 
-function OpenSheet(props: SheetSurfaceProps): ReactElement {
+function OpenSheet(props: SheetProps): ReactElement {
   const { SheetSurface } = useAnimatedParts();
+  const wide = useWindowDimensions().width >= measure.wideFrom;
+  const Surface = wide ? CentredSurface : SheetSurface;
   useEffect(() => loadAnimatedParts(), []);
   return (
     <Scrim label={props.title} onClose={props.onClose}>
-      {SheetSurface ? <SheetSurface {...props} /> : <WaitView />}
-      <OverlayHost />
+      {Surface ? <Surface {...props} /> : <WaitView />}
+      <OverlayHost inModal />
     </Scrim>
   );
 }
@@ -21,6 +27,6 @@ function OpenSheet(props: SheetSurfaceProps): ReactElement {
 export function Sheet({
   open = true,
   ...props
-}: SheetSurfaceProps & { open?: boolean }): ReactElement | null {
+}: SheetProps & { open?: boolean }): ReactElement | null {
   return open ? <OpenSheet {...props} /> : null;
 }

@@ -2,23 +2,14 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, measure, palette, space } from '@/constants';
 
-import { IconButton, Text } from '../common';
-
-export interface SheetSurfaceProps {
-  title: string;
-  onClose: () => void;
-  /** Keeps the full height and leaves scrolling to the content: for a search and its list. */
-  tall?: boolean;
-  children: ReactNode;
-}
+import { Outside, SheetContent, type SheetProps } from './SheetContent';
 
 const FULL_HEIGHT = ['100%'];
 const SLIDE = { duration: 200 };
@@ -31,25 +22,17 @@ function Handle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-export function SheetSurface({ title, onClose, tall, children }: SheetSurfaceProps): ReactElement {
-  const { t } = useTranslation();
+export function SheetSurface(props: SheetProps): ReactElement {
+  const { onClose, tall } = props;
   const insets = useSafeAreaInsets();
   const content = (
-    <View
-      style={[styles.content, tall && styles.fill, { paddingBottom: insets.bottom + space.gutter }]}
-    >
-      <View style={styles.head}>
-        <Text variant="pageTitle" heading={2}>
-          {title}
-        </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-      </View>
-      {children}
+    <View style={[tall && styles.fill, { paddingBottom: insets.bottom }]}>
+      <SheetContent {...props} />
     </View>
   );
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+      <Outside onClose={onClose} />
       <View style={styles.column}>
         <BottomSheet
           accessible={false}
@@ -80,7 +63,6 @@ export function SheetSurface({ title, onClose, tall, children }: SheetSurfacePro
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  outside: { ...StyleSheet.absoluteFillObject, cursor: 'auto' },
   column: {
     alignSelf: 'center',
     flex: 1,
@@ -101,12 +83,5 @@ const styles = StyleSheet.create({
     height: 5,
     marginVertical: space.md,
     width: 44,
-  },
-  content: { gap: space.block, paddingHorizontal: space.gutter },
-  head: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginRight: -space.md,
   },
 });

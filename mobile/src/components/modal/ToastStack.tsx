@@ -1,29 +1,64 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast, Toaster } from 'sonner-native';
 
 import { corner, floatShadow, measure, palette, space } from '@/constants';
 
-import { IconDisc, Text, TONE_ICONS } from '../common';
+import { type Action, IconDisc, PillButton, Text, TONE_ICONS } from '../common';
 import type { ToastTone } from './showToast';
+import { useToastFloor } from './toastFloor';
 
-export function presentToast(message: string, tone: ToastTone): void {
+export function presentToast(message: string, tone: ToastTone, action?: Action): void {
   AccessibilityInfo.announceForAccessibility(message);
   toast.custom(
     <View role="alert" style={styles.toast}>
       <IconDisc name={TONE_ICONS[tone]} tone={tone} size={36} />
-      <Text variant="control">{message}</Text>
+      <Text variant="control" maxFontSizeMultiplier={1.5}>
+        {message}
+      </Text>
+      {action && (
+        <View>
+          <PillButton
+            {...action}
+            maxFontSizeMultiplier={1.2}
+            onPress={() => {
+              toast.dismiss(message);
+              action.onPress();
+            }}
+          />
+        </View>
+      )}
     </View>,
     // The same words twice make one toast.
-    { id: message, duration: tone === 'bad' ? 6000 : 4000 },
+    { id: message, duration: tone === 'bad' || action ? 6000 : 4000 },
   );
 }
 
-export function ToastStack(): ReactElement {
+function useKeyboardShown(): boolean {
+  const [shown, setShown] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return shown;
+}
+
+/** Low on a page, clear of its heading. At the top where a sheet, a form or a keyboard is below. */
+export function ToastStack({ inModal }: { inModal: boolean }): ReactElement {
+  const { floor } = useToastFloor();
+  const atTop = useKeyboardShown() || inModal || floor === undefined;
   return (
     <GestureHandlerRootView style={styles.layer}>
-      <Toaster position="top-center" theme="light" offset={measure.topBar} visibleToasts={2} />
+      <Toaster
+        position={atTop ? 'top-center' : 'bottom-center'}
+        offset={atTop ? undefined : floor + space.lg}
+        theme="light"
+        visibleToasts={2}
+      />
     </GestureHandlerRootView>
   );
 }

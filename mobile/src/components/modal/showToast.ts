@@ -1,7 +1,8 @@
+import type { Action } from '../common';
 import { loadAnimatedParts } from './useAnimatedParts';
 
 export type ToastTone = 'good' | 'bad' | 'info';
 
-export function showToast(message: string, tone: ToastTone = 'info'): void {
-  loadAnimatedParts(({ presentToast }) => presentToast(message, tone));
+export function showToast(message: string, tone: ToastTone = 'info', action?: Action): void {
+  loadAnimatedParts(({ presentToast }) => presentToast(message, tone, action));
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/common';
 import { ChoiceBoxes } from '@/components/form';
-import { FormPage, goBack, StepPage } from '@/components/layout';
+import { FormPage, StepPage } from '@/components/layout';
 import { FirstPetView } from '@/features/pets/components/FirstPetView';
 import { PetPicture } from '@/features/pets/components/PetPicture';
 import { usePracticeName } from '@/features/pets/hooks/usePracticeName';
@@ -38,8 +38,7 @@ function NewBooking({ petId, reason }: BookingParams): ReactElement {
       <BookingSteps
         {...{ pet, practice }}
         suggestedReason={reason}
-        petAsked={!given}
-        onBack={() => (given ? goBack() : setChosenId(undefined))}
+        onBackToPet={given ? undefined : () => setChosenId(undefined)}
       />
     );
   }

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoDataView } from '@/components/common';
-import { FormPage, goBack } from '@/components/layout';
+import { FormPage } from '@/components/layout';
 import { PatientPicker } from '@/features/pets/components/PatientPicker';
 import { usePractice, useRead } from '@/hooks';
 
@@ -24,8 +24,7 @@ function NewBooking({ petId, reason }: BookingParams): ReactElement {
       <BookingSteps
         {...{ pet, practice }}
         suggestedReason={reason}
-        petAsked={!petId}
-        onBack={() => (petId ? goBack() : setPicked(undefined))}
+        onBackToPet={petId ? undefined : () => setPicked(undefined)}
       />
     );
   }

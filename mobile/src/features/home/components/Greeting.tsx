@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonAvatar, PillButton, Text } from '@/components/common';
+import { PersonAvatar, PillButton, Text, useIsCramped } from '@/components/common';
 import { Column, Inline } from '@/components/layout';
 import { PetPicture } from '@/features/pets/components/PetPicture';
 import { useFormat, useNow, usePractice, useUser } from '@/hooks';
@@ -29,10 +29,12 @@ export function Greeting({ pet }: { pet: Pet | undefined }): ReactElement {
   const phone = usePractice(pet?.practiceId)?.phone;
   const now = useNow();
   const { date, time } = wallClock(now, deviceOffsets(now));
+  const roomy = !useIsCramped();
   return (
     <Column gap="xxs">
       <Inline gap="lg" wrap={false}>
-        {pet ? <PetPicture pet={pet} size={64} /> : <PersonAvatar name={name} size={64} />}
+        {roomy &&
+          (pet ? <PetPicture pet={pet} size={64} /> : <PersonAvatar name={name} size={64} />)}
         <Column fill gap="none">
           <Text variant="secondary">{format.date(date, 'long')}</Text>
           <Text variant="pageTitle">{t(`home.${partOfDay(time)}`, { name: firstName(name) })}</Text>

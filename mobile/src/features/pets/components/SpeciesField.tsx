@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpeciesAvatar, Text, Touchable } from '@/components/common';
+import { useFontScale } from '@/components/common/fontScale';
 import { FieldFrame, useBinding } from '@/components/form';
 import { corner, palette, space } from '@/constants';
 
@@ -12,6 +13,7 @@ export function SpeciesField({ disabled }: { disabled?: boolean }): ReactElement
   const { t } = useTranslation();
   const { value, onChange, error } = useBinding<Species | null>();
   const label = t('pets.field.species');
+  const minWidth = 70 * Math.min(useFontScale(), 1.6);
   return (
     <FieldFrame label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.tiles}>
@@ -22,7 +24,7 @@ export function SpeciesField({ disabled }: { disabled?: boolean }): ReactElement
             aria-checked={species === value}
             disabled={disabled}
             onPress={() => onChange(species)}
-            style={[styles.tile, species === value && styles.chosen]}
+            style={[styles.tile, { minWidth }, species === value && styles.chosen]}
           >
             <SpeciesAvatar species={species} size={44} />
             <Text variant="tag" centered>
@@ -43,9 +45,10 @@ const styles = StyleSheet.create({
     borderColor: palette.lineFirm,
     borderRadius: corner.listCard,
     borderWidth: 1,
+    // Four to a row at most, so that the seventh never stands alone.
+    flexBasis: '22%',
     flexGrow: 1,
     gap: space.xxs,
-    minWidth: 70,
     padding: space.sm,
   },
   chosen: { backgroundColor: palette.periwinkle, borderColor: palette.periwinkle },

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Status } from '@/components/common';
 import { deviceOffsets, now } from '@/utils/clock';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface PetSummaryTexts {
   /** "Dog · Labrador · 4 years" */
   line: string;
@@ -19,7 +21,7 @@ export function usePetSummary(pet: Pet): PetSummaryTexts {
   const parts = [
     t(`pets.species.${pet.species}`),
     pet.breed,
-    age && t(`pets.age.${age.unit}`, { count: age.count }),
+    age && t(`pets.age.${age.unit}`, { count: age.count }).replace(' ', NO_BREAK_SPACE),
   ];
   const status: Status | undefined = pet.deletedAt
     ? { label: t('pets.deleted'), tone: 'neutral', icon: 'trash' }

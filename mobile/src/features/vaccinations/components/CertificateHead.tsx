@@ -2,7 +2,7 @@ import { standingOf, type Certificate } from '@vetpractice/contract/vaccinations
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout, Card, IconDisc, Text } from '@/components/common';
+import { Callout, Card, IconDisc, Text, useIsCramped } from '@/components/common';
 import { Column, Inline } from '@/components/layout';
 import { useFormat } from '@/hooks';
 
@@ -18,10 +18,11 @@ export function CertificateHead({ certificate, children }: CertificateHeadProps)
   const { t } = useTranslation();
   const format = useFormat();
   const standing = standingOf(certificate);
+  const roomy = !useIsCramped();
   return (
     <Card>
       <Inline wrap={false} gap="lg">
-        <IconDisc name="document-text-outline" tone="warm" size={44} />
+        {roomy && <IconDisc name="document-text-outline" tone="warm" size={44} />}
         <Column fill gap="none">
           <Text variant="cardTitle" heading={2}>
             {t('vaccinations.certificate.title')}

@@ -23,10 +23,10 @@ export function DueVaccinations(): ReactElement | null {
       <ListCard
         key={pet.id}
         title={pet.name}
-        summary={validityLines(due, format)}
         trailing={<StatusPill {...statusLook(due[0].status)} />}
         onPress={() => router.push(`/pet/${pet.id}?tab=vaccinations`)}
       >
+        <Text variant="secondary">{validityLines(due, format)}</Text>
         <BookVaccination certificate={certificate} />
       </ListCard>
     );

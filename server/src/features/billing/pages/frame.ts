@@ -6,11 +6,11 @@ import type { FastifyReply } from 'fastify';
 import { moneyText, WORDING } from '../wording';
 
 const STYLE = trustedHtml(`<style>
-body { margin: 0; font: 16px/1.6 'Noto Sans', system-ui, sans-serif; color: #1a1a1a; }
+body { margin: 0; font: 1rem/1.6 'Noto Sans', system-ui, sans-serif; color: #1a1a1a; }
 main, form { display: grid; gap: 16px; }
 main { max-width: 400px; margin: auto; padding: 32px 18px; text-align: center; overflow-wrap: anywhere; }
 h1, p { margin: 0; }
-h1 { font-size: 20px; }
+h1 { font-size: 1.25rem; }
 .figure { padding: 20px; border-radius: 18px; background: #eef3ff; color: #404040; }
 .figure strong { display: block; font-size: 36px; color: #1a1a1a; }
 .action { padding: 15px; border: 0; border-radius: 18px; background: #8ca9ff; color: inherit; font: inherit; font-weight: 700; text-decoration: none; cursor: pointer; }

@@ -29,9 +29,8 @@ interface BookingStepsProps {
   practice: Practice;
   /** From a link such as "Book vaccination". */
   suggestedReason?: string;
-  /** Whether a step for the pet came before these. */
-  petAsked: boolean;
-  onBack: () => void;
+  /** Where a step for the pet came before these. */
+  onBackToPet?: () => void;
 }
 
 /** The reason, where it has only one possible answer or came with the link. */
@@ -51,8 +50,7 @@ export function BookingSteps({
   pet,
   practice,
   suggestedReason,
-  petAsked,
-  onBack,
+  onBackToPet,
 }: BookingStepsProps): ReactElement {
   const { t } = useTranslation();
   const forStaff = useMode() === 'staff';
@@ -72,11 +70,12 @@ export function BookingSteps({
   const noteIssue = bookingInputSchema.shape.note.safeParse(note).error?.issues[0];
   const index = reason ? Math.max(steps.indexOf(reached), 0) : 0;
   const previous = steps[index - 1];
+  const before = onBackToPet ? 1 : 0;
   const page = {
     title: t('booking.book'),
-    step: index + 1 + Number(petAsked),
-    steps: steps.length + Number(petAsked),
-    onBack: previous ? () => setReached(previous) : onBack,
+    step: index + 1 + before,
+    steps: steps.length + before,
+    onBack: previous ? () => setReached(previous) : onBackToPet,
   };
 
   if (steps[index] === 'reason' || !reason) {

@@ -5,7 +5,7 @@ import {
   type Slot,
 } from '@vetpractice/contract/booking';
 import type { Practice } from '@vetpractice/contract/practice';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, NoDataView, Text } from '@/components/common';
@@ -25,6 +25,9 @@ function Steps({ visit, practice }: { visit: Appointment; practice: Practice }):
   const refusal = useSlotRefusal();
   const [slot, setSlot] = useState<Slot>();
   const [confirming, setConfirming] = useState(false);
+  const [moved, setMoved] = useState(false);
+  // Only once there is no step to return to does going back leave the page.
+  useEffect(() => (moved ? goBack(appointmentLink(visit.id)) : undefined), [moved, visit.id]);
   const page = { title: t('booking.move.title'), steps: 2 };
   const present = t('booking.move.present', { name: visit.petName, when: useWhen(visit) });
 
@@ -53,7 +56,7 @@ function Steps({ visit, practice }: { visit: Appointment; practice: Practice }):
     const result = await move.run({ params: { id: visit.id }, body: { slotId: slot.id } });
     if (result.ok) {
       showToast(t('booking.move.done'), 'good');
-      goBack(appointmentLink(visit.id));
+      setMoved(true);
     } else if (refusal.handle(result.error)) {
       setConfirming(false);
     }
@@ -65,7 +68,7 @@ function Steps({ visit, practice }: { visit: Appointment; practice: Practice }):
       {...page}
       step={2}
       prompt={t('booking.ask.confirm')}
-      onBack={() => setConfirming(false)}
+      onBack={moved ? undefined : () => setConfirming(false)}
       footer={
         <Button label={t('booking.move.confirm')} busy={move.busy} onPress={() => void send()} />
       }

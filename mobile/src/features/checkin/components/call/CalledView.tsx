@@ -20,6 +20,8 @@ import { Takeover } from './Takeover';
 /** Narrower than this, "herein" or "waiting" would break at poster size. */
 const POSTER_FROM_WIDTH = 340;
 const POSTER_LETTERS = 10;
+/** On a shorter screen a large picture would push the room out of sight. */
+const PORTRAIT_FROM_HEIGHT = 700;
 
 /** Only a call that is on a lit screen counts as seen. */
 function useSeenReceipts(calls: Appointment[]): void {
@@ -39,21 +41,22 @@ interface MessageProps {
 }
 
 function Message({ visits, text, large }: MessageProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const poster =
     large &&
     width >= POSTER_FROM_WIDTH &&
     visits.every(({ room }) => bareRoom(room).length <= POSTER_LETTERS);
+  const portrait = large && visits.length === 1 && height >= PORTRAIT_FROM_HEIGHT;
   return (
     <Column align="center" gap="lg" role="alert">
       <Inline justify="center">
         {visits.map((visit) => (
           <View key={visit.id} style={styles.halo}>
-            <VisitPicture visit={visit} size={large && visits.length === 1 ? 120 : 72} />
+            <VisitPicture visit={visit} size={portrait ? 120 : 72} />
           </View>
         ))}
       </Inline>
-      <Text variant={large ? 'figure' : 'heading'} centered maxFontSizeMultiplier={1.4}>
+      <Text variant={poster ? 'figure' : 'heading'} centered maxFontSizeMultiplier={1.2}>
         {petNames(visits)}
       </Text>
       <Text variant={poster ? 'poster' : 'figure'} heading={1} centered maxFontSizeMultiplier={1}>
@@ -87,7 +90,7 @@ export function CalledView({
       >
         <View style={[styles.disc, styles.upperDisc]} />
         <View style={[styles.disc, styles.lowerDisc]} />
-        <ScrollView contentContainerStyle={[styles.column, styles.messages]}>
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.messages]}>
           {sentences.map((text) => {
             const visits = calls.filter((call) => comeIn(call) === text);
             return <Message key={text} visits={visits} text={text} large={large} />;
