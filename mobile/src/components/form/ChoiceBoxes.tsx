@@ -22,11 +22,11 @@ export function ChoiceBoxes<Value>({
   const roomy = !useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, !stacked && styles.across]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const chosen = option.value === value;
         return (
           <Touchable
-            key={String(option.value)}
+            key={index}
             role="radio"
             aria-checked={chosen}
             disabled={disabled}

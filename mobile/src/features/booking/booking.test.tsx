@@ -1,10 +1,11 @@
 import { listAppointments } from '@vetpractice/contract/booking';
 import { createPet } from '@vetpractice/contract/pets';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { publishSlot } from '../../../../server/test/fixtures/booking';
-import { fill, openApp, press, restartApp, screen, waitFor, world } from '../../../test/app';
+import { act, fill, openApp, press, restartApp, screen, waitFor, world } from '../../../test/app';
 
 test("a draft outlasts a restart, and the booked visit goes into the phone's calendar", async () => {
   const practice = await world.practice({ address: 'Hofweg 1, Hof; links' });
@@ -17,9 +18,14 @@ test("a draft outlasts a restart, and the booked visit goes into the phone's cal
   await fill('Note', 'Afraid of needles');
   await screen.findByText('17 of 500 characters');
 
-  await restartApp('/book');
+  await restartApp('/appointments');
+  await press('Book appointment');
   await screen.findByRole('radio', { name: /Vaccination/, checked: true });
   await press(/Vaccination/, 'radio');
+  await press('10:00', 'radio');
+  // What Android's back button and an iPhone's swipe do.
+  await screen.findByText('Is this right?');
+  act(() => router.back());
   await press('10:00', 'radio');
   await press('Confirm booking');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue('16.7');
