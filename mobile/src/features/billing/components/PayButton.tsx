@@ -2,9 +2,10 @@ import { type OnlineMethod, payInvoice } from '@vetpractice/contract/billing';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type IconName, Row, RowGroup } from '@/components/common';
+import { type IconName, Row, RowGroup } from '@/components/common';
+import { OnlineButton } from '@/components/common/OnlineButton';
 import { Sheet, showToast } from '@/components/modal';
-import { requireOnline, useWrite } from '@/hooks';
+import { useWrite } from '@/hooks';
 import { errorText } from '@/services/api';
 
 import { openCheckout, RETURN_TO } from '../services/checkout';
@@ -41,10 +42,10 @@ export function PayButton({ invoiceId, methods, onReturn }: PayButtonProps): Rea
 
   return (
     <>
-      <Button
+      <OnlineButton
         label={t('billing.owner.pay')}
         busy={step === 'paying'}
-        onPress={() => requireOnline() && setStep('choosing')}
+        onPress={() => setStep('choosing')}
       />
       <Sheet
         title={t('billing.owner.choose')}

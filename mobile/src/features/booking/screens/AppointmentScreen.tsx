@@ -6,9 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Callout, Card, QueryView, Section, Text } from '@/components/common';
+import { OnlineButton } from '@/components/common/OnlineButton';
 import { Page } from '@/components/layout';
 import { DocumentList } from '@/features/documents/components/DocumentList';
-import { requireOnline, useFormat, useNow, usePractice, useRead } from '@/hooks';
+import { useFormat, useNow, usePractice, useRead } from '@/hooks';
 
 import { BookButton } from '../components/BookButton';
 import { OwnerChanges } from '../components/detail/OwnerChanges';
@@ -35,11 +36,11 @@ function MainAction({ visit, practice }: { visit: Appointment; practice: Practic
           {t('booking.checkInOpens', { when: opens })}
         </Text>
       )}
-      <Button
+      <OnlineButton
         icon="qr-code-outline"
         label={t('booking.checkIn')}
         variant={outside ? 'secondary' : 'primary'}
-        onPress={() => requireOnline() && router.push('/checkin')}
+        onPress={() => router.push('/checkin')}
       />
     </>
   );
