@@ -6,16 +6,16 @@ import QRCode from 'qrcode';
 
 import { chromiumOptions } from './chromium';
 
-const [WIDTH, HEIGHT, MODULE] = [640, 480, 7];
+const [WIDTH, HEIGHT] = [640, 480];
 
-/** One frame of Y4M video that shows `text` as a QR. */
-function filmOf(text: string) {
+/** One frame of Y4M video that shows `text` as a QR, with squares of `pixels`. */
+function filmOf(text: string, pixels: number) {
   const { modules } = QRCode.create(text);
-  const [left, top] = [WIDTH, HEIGHT].map((side) => (side - modules.size * MODULE) >> 1);
+  const [left = 0, top = 0] = [WIDTH, HEIGHT].map((side) => (side - modules.size * pixels) >> 1);
   const light = Buffer.alloc(WIDTH * HEIGHT, 235);
-  for (let y = 0; y < modules.size * MODULE; y++) {
-    for (let x = 0; x < modules.size * MODULE; x++) {
-      const dark = modules.get(Math.floor(y / MODULE), Math.floor(x / MODULE));
+  for (let y = 0; y < modules.size * pixels; y++) {
+    for (let x = 0; x < modules.size * pixels; x++) {
+      const dark = modules.get(Math.floor(y / pixels), Math.floor(x / pixels));
       if (dark) light[(top + y) * WIDTH + left + x] = 16;
     }
   }
@@ -32,6 +32,6 @@ export function fakeCamera() {
       '--use-fake-ui-for-media-stream',
       `--use-file-for-fake-video-capture=${file}`,
     ),
-    pointAt: (text: string) => writeFileSync(file, filmOf(text)),
+    pointAt: (text: string, pixels = 7) => writeFileSync(file, filmOf(text, pixels)),
   };
 }

@@ -30,7 +30,8 @@ export async function findFaults(page: Page) {
   // Evaluated, since the page's content security policy admits no script tag.
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const findings = await page.evaluate(async () => {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    const inPage = (window as Window & { axe?: unknown }).axe as typeof axe;
+    const { violations } = await inPage.run({ resultTypes: ['violations'] });
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
