@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { detachAccount } from '@vetpractice/contract/auth';
 import { getHome } from '@vetpractice/contract/home';
 import { createRecord } from '@vetpractice/contract/records';
-import { disk } from 'expo-file-system';
+import { disk, File } from 'expo-file-system';
 import { centre } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 
@@ -82,4 +82,28 @@ test('a question that is open when the session ends does not stay over Welcome',
   await act(() => endSession());
   await screen.findByLabelText('E-mail address');
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('staff keep no copy of a file, whether they close it before or after it has arrived', async () => {
+  const practice = await world.practice();
+  const record = await recordOfADog(practice, await practice.owner());
+  await openApp(practice.manager, `/record/${record.id}`);
+  await screen.findByLabelText('Blood count');
+  expect(disk.size).toBe(1);
+  await press('Back');
+  await waitFor(() => expect(disk.size).toBe(0));
+
+  let arrive;
+  jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementationOnce(
+      (_url, target) => new Promise((resolve) => (arrive = () => resolve(target.write('%PDF')))),
+    );
+  await restartApp(`/record/${record.id}`);
+  await waitFor(() => expect(arrive).toBeDefined());
+  await press('Back');
+  await waitFor(() => expect(screen.queryByText('Blood count')).toBeNull());
+  arrive();
+  expect(disk.size).toBe(1);
+  await waitFor(() => expect(disk.size).toBe(0));
 });

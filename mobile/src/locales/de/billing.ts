@@ -5,8 +5,6 @@ export const billing: typeof english = {
   numbered: 'Rechnung {{number}}',
   total: 'Gesamtbetrag',
   due: 'Fällig am {{date}}',
-  sharePdf: 'PDF teilen',
-  shareFailed: 'Das PDF konnte nicht erstellt werden',
   show: 'Rechnungen anzeigen',
   states: {
     draft: 'Entwurf',

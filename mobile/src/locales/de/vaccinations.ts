@@ -14,8 +14,6 @@ export const vaccinations: typeof english = {
   ended: '{{vaccines}}: war gültig bis {{date}}',
   noneOwner: 'Impfungen erscheinen hier, sobald die Praxis sie eingetragen hat.',
   noneStaff: 'Tragen Sie eine Impfung ein. Sie erscheint sofort in der App des Halters.',
-  sharePdf: 'PDF teilen',
-  pdfFailed: 'Das PDF konnte nicht erstellt werden. Bitte versuchen Sie es erneut.',
   history: 'Frühere Impfungen ({{number}})',
   voidedList: 'Stornierte Einträge ({{number}})',
   link: {

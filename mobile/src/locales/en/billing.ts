@@ -3,8 +3,6 @@ export const billing = {
   numbered: 'Bill {{number}}',
   total: 'Total',
   due: 'Due {{date}}',
-  sharePdf: 'Share PDF',
-  shareFailed: 'The PDF could not be made',
   show: 'Show bills',
   states: {
     draft: 'Draft',

@@ -12,8 +12,6 @@ export const vaccinations = {
   ended: '{{vaccines}}: was valid until {{date}}',
   noneOwner: 'Vaccinations appear here once the practice has recorded them.',
   noneStaff: 'Add a vaccination, and the owner sees it here at once.',
-  sharePdf: 'Share PDF',
-  pdfFailed: 'The PDF could not be made. Please try again.',
   history: 'Earlier doses ({{number}})',
   voidedList: 'Voided entries ({{number}})',
   link: {

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useMode } from '@/hooks';
 import { RequestFailure } from '@/services/api';
+import { queryClient } from '@/services/queries';
 
 import { fileLink } from '../services/fileLink';
 import {
@@ -26,6 +27,12 @@ async function addressOf(file: PetFile): Promise<string> {
   return local ?? fileLink(file.fileUrl);
 }
 
+/** A download goes on after its viewer has closed, so this also runs when one ends. */
+function dropUnlessShown(name: string): void {
+  const shown = queryClient.getQueryCache().find({ queryKey: ['file', name], type: 'active' });
+  if (!shown) dropCopies((each) => each === name);
+}
+
 export type Keeping = 'saving' | 'saved' | 'unsaved';
 
 interface OpenedFile {
@@ -41,14 +48,14 @@ export function useOpenedFile(file: PetFile): OpenedFile {
     ...UNTIL_LOADED,
     gcTime: 0,
     queryKey: ['file', name],
-    queryFn: () => addressOf(file),
+    queryFn: () => addressOf(file).finally(() => keeps || dropUnlessShown(name)),
   });
   const copy = useQuery({
     ...copyQuery(name, file.fileUrl),
     gcTime: 0,
     enabled: keeps && address.isSuccess,
   });
-  useEffect(() => (keeps ? undefined : () => dropCopies((each) => each === name)), [keeps, name]);
+  useEffect(() => (keeps ? undefined : () => dropUnlessShown(name)), [keeps, name]);
 
   const keeping = copy.data ? 'saved' : copy.isPending ? 'saving' : 'unsaved';
   return { address, keeping: keeps ? keeping : null };

@@ -16,7 +16,7 @@ import { Button, NoDataView } from '@/components/common';
 import { SubmitButton, useSchemaForm } from '@/components/form';
 import { FormPage, goBack } from '@/components/layout';
 import { confirm } from '@/components/modal';
-import { PatientLine } from '@/features/records/components/PatientLine';
+import { PatientLine } from '@/features/pets/components/PatientLine';
 import { requireOnline, usePracticeToday, useRead, useStaffPractice, useWrite } from '@/hooks';
 
 /** Staff plan by the day. An item falls due in its morning. */

@@ -13,9 +13,9 @@ import { useTranslation } from 'react-i18next';
 import { NoDataView } from '@/components/common';
 import { SubmitButton, useSchemaForm } from '@/components/form';
 import { FormPage, goBack } from '@/components/layout';
+import { PatientLine } from '@/features/pets/components/PatientLine';
 import { usePracticeToday, useRead, useStaffPractice, useWrite } from '@/hooks';
 
-import { PatientLine } from '../components/PatientLine';
 import { WithdrawButton } from '../components/WithdrawButton';
 
 const TEXT_FIELDS = ['name', 'dose', 'frequency'] as const;

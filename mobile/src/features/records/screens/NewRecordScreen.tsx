@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton, useSchemaForm } from '@/components/form';
 import { FormPage, goBack } from '@/components/layout';
 import { FileField } from '@/features/files/components/FileField';
+import { PatientLine } from '@/features/pets/components/PatientLine';
 import { usePracticeToday, useStaffPractice, useWrite } from '@/hooks';
-
-import { PatientLine } from '../components/PatientLine';
 
 export function NewRecordScreen(): ReactElement {
   const { t } = useTranslation();

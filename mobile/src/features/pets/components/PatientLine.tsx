@@ -2,8 +2,9 @@ import { getPet } from '@vetpractice/contract/pets';
 import type { ReactElement } from 'react';
 
 import { Row } from '@/components/common';
-import { PetPicture } from '@/features/pets/components/PetPicture';
 import { useRead } from '@/hooks';
+
+import { PetPicture } from './PetPicture';
 
 /** Names the patient at the top of a form, so that nothing is filed under the wrong one. */
 export function PatientLine({ petId }: { petId: string }): ReactElement | null {
