@@ -14,6 +14,7 @@ test('offline, booking, signing, check-in and payment are disabled, and a tap sa
 
   for (const [path, label] of [
     ['/appointments', 'Book appointment'],
+    [`/sign/${visit.id}`, 'Submit'],
     [`/appointment/${visit.id}`, 'Check in'],
     [`/invoice/${bill.id}`, 'Pay'],
   ]) {

@@ -12,8 +12,9 @@ import { type ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
 import { Callout } from '@/components/common';
+import { OnlineButton } from '@/components/common/OnlineButton';
 import { Paragraphs } from '@/components/common/Paragraphs';
-import { SubmitButton, useSchemaForm } from '@/components/form';
+import { useSchemaForm } from '@/components/form';
 import { StepPage } from '@/components/layout';
 import { type Stored, useWrite } from '@/hooks';
 
@@ -87,7 +88,13 @@ export function SigningStep({
       prompt={document.title}
       scrollRef={scroller}
       scrollLocked={drawing}
-      footer={<SubmitButton form={form} label={t('documents.submit')} />}
+      footer={
+        <OnlineButton
+          label={t('documents.submit')}
+          busy={write.busy}
+          onPress={() => void form.handleSubmit()}
+        />
+      }
     >
       <Paragraphs text={document.body} />
       {Object.keys(lastAnswers ?? {}).length > 0 && <Callout message={t('documents.prefilled')} />}

@@ -10,7 +10,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Text } from '@/components/common';
+import { Text } from '@/components/common';
+import { OnlineButton } from '@/components/common/OnlineButton';
 import { ChoiceBoxes, TextBox } from '@/components/form';
 import { StepPage } from '@/components/layout';
 import { showToast } from '@/components/modal';
@@ -135,7 +136,7 @@ export function BookingSteps({
       {...page}
       prompt={t('booking.ask.confirm')}
       footer={
-        <Button
+        <OnlineButton
           label={label}
           busy={book.busy}
           disabled={Boolean(noteIssue)}
