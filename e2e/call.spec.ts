@@ -131,3 +131,12 @@ test('an unseen call reads "Not reached" and is mailed; an emergency goes first'
   const subjects = (await world.mails(owner.email)).map(({ subject }) => subject);
   expect(subjects).toContain('Bruno: Please come in, room 1');
 });
+
+test("Home's card follows the queue as it moves", async ({ practice, owner, openPage }) => {
+  const ahead = await waitingVisit(practice, await practice.owner(), { petName: 'Rex' });
+  await waitingVisit(practice, owner, { start: '2027-01-11T08:50:00.000Z' });
+  const home = await openPage(owner);
+  await expect(seen(home, 'Number 2 in the queue')).toBeVisible();
+  await practice.manager.call(callIn, { params: { id: ahead.id }, body: { room: '1' } });
+  await expect(seen(home, 'You are next')).toBeVisible();
+});

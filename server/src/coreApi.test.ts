@@ -81,8 +81,6 @@ test('an outside client joins, books, signs, checks in and is called', async () 
   expect(slots).toMatchObject([shaped('slot', slot), { start: '2027-01-15T08:00:00.000Z' }]);
 
   const booking = { petId: pet.id, reason: 'Lameness' };
-  const later = await owner(201, 'POST /appointments', { ...booking, slotId: slots[1].id });
-  await owner(200, `POST /appointments/${later.id}/cancel`, {});
   const booked = await owner(201, 'POST /appointments', { ...booking, slotId: slot.id });
   const visit = `/appointments/${shaped('appointment', booked).id}`;
   const cat = await owner(201, 'POST /pets', { name: 'Mia', species: 'cat' });
@@ -90,6 +88,14 @@ test('an outside client joins, books, signs, checks in and is called', async () 
     await owner(409, 'POST /appointments', { ...booking, petId: cat.id, slotId: slot.id }),
   ).toMatchObject({ code: 'slot_taken', message: 'Slot just taken' });
   await owner(204, `DELETE /pets/${cat.id}`);
+
+  await desk(200, `PATCH /practices/${practiceId}`, { autoAccept: false });
+  const request = async () =>
+    (await owner(201, 'POST /appointments', { ...booking, slotId: slots[1].id })).id;
+  await desk(200, `POST /appointments/${await request()}/decline`, {});
+  const { id, state } = await desk(200, `POST /appointments/${await request()}/confirm`, {});
+  expect(state).toBe('confirmed');
+  await owner(200, `POST /appointments/${id}/cancel`, {});
 
   const { checkinSecret } = await desk(200, `GET /practices/${practiceId}/checkin-secret`);
   const hmac = createHmac('sha256', checkinSecret).update('2027-01-11').digest('hex');
