@@ -106,7 +106,12 @@ export const bookingStatement = prepared('book_slots', (db) =>
     })
     .from(sql`made join granted using (id)`)
     .innerJoin(pets, eq(pets.id, made.petId))
-    .innerJoin(clients, eq(clients.id, made.clientId)),
+    .innerJoin(clients, eq(clients.id, made.clientId))
+    // Says nothing new, but the planner can't tell how few the wishes are, and would scan both.
+    .where(
+      sql`pets.id = any(array(select pet_id from made))
+        and clients.id = any(array(select client_id from made))`,
+    ),
 );
 
 /**

@@ -20,9 +20,9 @@ import { slots } from './tables';
 
 type SlotQuery = EndpointInput<typeof listSlots>['query'];
 
+/** `all` gives the driver's rows, which spares Drizzle's mapping of each cell. */
 interface Statement {
-  execute(values: Record<string, unknown>): Promise<Slot[]>;
-  prepare(name: string): Pick<Statement, 'execute'>;
+  all(values: Record<string, unknown>): Promise<Slot[]>;
 }
 
 const given = sql.placeholder;
@@ -32,18 +32,22 @@ const isFree = and(
   hasFreePlace,
 );
 
-function selectFreeSlots(db: Db, after?: SQL): Statement {
+const SLOT_COLUMNS = {
+  id: slots.id,
+  practiceId: sql`${slots.practiceId}`.as('practiceId'),
+  // Spelt by the database, which spares parsing and printing hundreds of dates.
+  start: sql`to_char(${slots.start} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
+    'start',
+  ),
+  durationMin: sql`${slots.durationMin}`.as('durationMin'),
+  capacity: slots.capacity,
+  booked: slots.booked,
+};
+
+function selectFreeSlots(db: Db, after?: SQL): { prepare(name: string): Statement } {
   const zoneHolds = sql`(select timezone from practices where id = ${given('practiceId')}) = ${given('zone')}`;
-  return db
-    .select({
-      id: slots.id,
-      practiceId: slots.practiceId,
-      // Spelt by the database, which spares parsing and printing hundreds of dates.
-      start: sql<string>`to_char(${slots.start} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-      durationMin: slots.durationMin,
-      capacity: slots.capacity,
-      booked: slots.booked,
-    })
+  const query = db
+    .select(SLOT_COLUMNS)
     .from(slots)
     .where(
       and(
@@ -56,6 +60,7 @@ function selectFreeSlots(db: Db, after?: SQL): Statement {
     )
     .orderBy(slots.start, slots.id)
     .limit(given('limit'));
+  return query as unknown as { prepare(name: string): Statement };
 }
 
 export const freeSlotsStatement = prepared('free_slots', selectFreeSlots);
@@ -72,8 +77,10 @@ async function pageInZone(
   const from = query.from ?? dateAt(now, offsets);
   const span = spanOfDays(from, query.to ?? addDays(from, MAX_RANGE_DAYS - 1), offsets);
   const { after, limit, page } = keyset(query, 'asc', [slots.start, slots.id]);
-  const statement = after ? selectFreeSlots(db, after) : freeSlotsStatement(db);
-  const rows = await statement.execute({ practiceId, zone, now, limit, ...span });
+  const statement = after
+    ? selectFreeSlots(db, after).prepare('free_slots_after')
+    : freeSlotsStatement(db);
+  const rows = await statement.all({ practiceId, zone, now, limit, ...span });
   return page(rows, ({ start, id }) => [start, id]);
 }
 

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import DataLoader from 'dataloader';
 
@@ -6,7 +6,7 @@ import type { Db } from './types';
 
 const LARGEST_BATCH = 100;
 /** So that a stuck connection holds up only the requests that it carries. */
-const PATIENCE_MS = 50;
+const PATIENCE_MS = 250;
 
 /**
  * Lets requests that arrive together, or while the last statement runs, share the next one.
@@ -19,19 +19,21 @@ export function batched<Key, Value>(
   const loaders = new WeakMap<Db, DataLoader<Key, Value>>();
 
   function createLoader(db: Db): DataLoader<Key, Value> {
-    let running: Promise<unknown> = Promise.resolve();
-    return new DataLoader(
-      (keys) => {
-        const values = run(db, keys);
-        running = Promise.race([Promise.allSettled([values]), sleep(PATIENCE_MS)]);
-        return values;
-      },
-      {
-        cache: false,
-        maxBatchSize: LARGEST_BATCH,
-        batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
-      },
-    );
+    let running: Promise<void> = Promise.resolve();
+
+    async function load(keys: readonly Key[]): Promise<Value[]> {
+      const values = run(db, keys);
+      running = new Promise((letNextGo) => {
+        const timer = setTimeout(letNextGo, PATIENCE_MS);
+        void Promise.allSettled([values]).then(() => letNextGo(clearTimeout(timer)));
+      });
+      // The next statement leaves first, so that the database works while these are answered.
+      return nextTurn(await values);
+    }
+
+    const batchScheduleFn = (dispatch: () => void): unknown =>
+      setImmediate(() => running.then(dispatch));
+    return new DataLoader(load, { cache: false, maxBatchSize: LARGEST_BATCH, batchScheduleFn });
   }
 
   return (db, key) => {

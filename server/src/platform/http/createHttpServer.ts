@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -15,6 +14,7 @@ import type { LiveHub } from '../live/hub';
 import { MAX_JSON_BYTES, replyWithError } from './errorReplies';
 import { registerRoute } from './registerRoute';
 import type { Authenticate } from './route';
+import { setSecurityHeaders } from './securityHeaders';
 import { serveWebApp } from './webApp';
 
 export interface HttpParts {
@@ -24,19 +24,6 @@ export interface HttpParts {
   hub: LiveHub;
   webRoot?: string;
 }
-
-const OWN_AND_LOCAL = ["'self'", 'blob:', 'data:'];
-const CONTENT_POLICY = {
-  imgSrc: OWN_AND_LOCAL,
-  mediaSrc: OWN_AND_LOCAL,
-  connectSrc: OWN_AND_LOCAL,
-  fontSrc: OWN_AND_LOCAL,
-  workerSrc: ["'self'", 'blob:'],
-  frameSrc: ["'self'", 'blob:'],
-  // React Native for Web writes its styles into the page.
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  upgradeInsecureRequests: null,
-};
 
 async function registerApi(api: FastifyInstance, parts: HttpParts): Promise<void> {
   const { context, features, authenticate, hub } = parts;
@@ -98,7 +85,7 @@ export async function createHttpServer(parts: HttpParts): Promise<FastifyInstanc
     request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
     done();
   });
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(websocket, { options: { maxPayload: 1024 } });
   await app.register(swagger, {
     openapi: {

@@ -1,7 +1,8 @@
 import { addMs, MINUTE_MS } from '@vetpractice/contract/time';
-import { and, eq, inArray, lte, notInArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Job } from './jobs';
 import { outbox } from './tables';
 
@@ -20,20 +21,30 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-function lease({ db, clock }: Context, kinds: string[], busyIds: string[]): Promise<Row[]> {
-  const now = clock.now();
+const given = sql.placeholder;
+
+const leaseDue = prepared('lease_due_jobs', (db) => {
   const due = db
     .select({ id: outbox.id })
     .from(outbox)
-    .where(and(lte(outbox.runAt, now), inArray(outbox.kind, kinds), notInArray(outbox.id, busyIds)))
+    .where(
+      sql`${outbox.runAt} <= ${given('now')} and ${outbox.kind} = any(${given('kinds')})
+        and ${outbox.id} <> all(${given('busyIds')})`,
+    )
     .orderBy(outbox.runAt, outbox.position)
-    .limit(AT_ONCE - busyIds.length)
+    .limit(given('limit'))
     .for('update', { skipLocked: true });
   return db
     .update(outbox)
-    .set({ runAt: addMs(now, LEASE_MS), attempts: sql`${outbox.attempts} + 1` })
+    .set({ runAt: sql`${given('until')}`, attempts: sql`${outbox.attempts} + 1` })
     .where(sql`${outbox.id} = any(array(${due}))`)
     .returning();
+});
+
+function lease({ db, clock }: Context, kinds: string[], busyIds: string[]): Promise<Row[]> {
+  const now = clock.now();
+  const limit = AT_ONCE - busyIds.length;
+  return leaseDue(db).execute({ now, until: addMs(now, LEASE_MS), kinds, busyIds, limit });
 }
 
 async function perform(context: Context, job: Job, row: Row): Promise<void> {
