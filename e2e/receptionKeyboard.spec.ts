@@ -61,7 +61,8 @@ test('reception books, checks in, calls, bills and takes payment by keyboard alo
   await expect(dialog.getByText('Treatment contract')).toBeVisible();
   await press('Signed on paper, check in');
 
-  await press('Call: Momo');
+  await expect(button(desk, 'Call: Momo')).toBeFocused();
+  await keyboard.press('Enter');
   await expect(button(dialog, 'Room 1')).toBeVisible();
   await keyboard.press('Escape');
   await expect(dialog).toBeHidden();
@@ -69,7 +70,8 @@ test('reception books, checks in, calls, bills and takes payment by keyboard alo
   await keyboard.press('Enter');
   await typeIn('Another room', 'Surgery\n');
   await expect(desk.getByRole('group', { name: 'Momo' }).getByText(/^Surgery$/)).toBeVisible();
-  await press('Complete: Momo');
+  await expect(button(desk, 'Complete: Momo')).toBeFocused();
+  await keyboard.press('Enter');
   await expect(seen(desk, 'Done · 1')).toBeVisible();
 
   await press('More: Momo');
@@ -90,5 +92,9 @@ test('reception books, checks in, calls, bills and takes payment by keyboard alo
   await keyboard.type('Pepper');
   await choose('Dog');
   await press('Add to the queue');
-  await expect(button(desk, 'Call: Pepper')).toBeVisible();
+
+  // The newer row stands above the older one, and Tab follows what is seen.
+  await tabTo(desk, button(desk, 'More: Pepper'));
+  await keyboard.press('Tab');
+  await expect(desk.getByRole('link', { name: /Momo/ })).toBeFocused();
 });

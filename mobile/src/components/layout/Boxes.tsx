@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { type Gap, measure, space } from '@/constants';
 
+import { useFontScale } from '../common/fontScale';
 import { useIsWide } from './pageWidth';
 
 interface BoxProps extends ViewProps {
@@ -36,7 +37,7 @@ export function Inline({
   );
 }
 
-/** Equal cells of at least `minWidth`: half-width cards, pairs of fields or buttons. */
+/** Equal cells of at least `minWidth`, which grows with the text: half-width cards, pairs of fields or buttons. */
 export function Cells({
   minWidth = 150,
   children,
@@ -44,13 +45,11 @@ export function Cells({
   minWidth?: number;
   children: ReactNode;
 }): ReactElement {
+  const flexBasis = minWidth * useFontScale();
   return (
     <Inline gap="lg" align="stretch">
       {Children.toArray(children).map((cell) => (
-        <View
-          key={isValidElement(cell) ? cell.key : null}
-          style={[styles.cell, { flexBasis: minWidth }]}
-        >
+        <View key={isValidElement(cell) ? cell.key : null} style={[styles.cell, { flexBasis }]}>
           {cell}
         </View>
       ))}

@@ -13,6 +13,7 @@ import {
   WaitView,
 } from '../common';
 import { usePullToRefresh } from './PageFrame';
+import { ORDERED_ROW } from './rowOrder';
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
   /** From `usePages`, or from `useRead` for a list that comes whole. */
@@ -49,7 +50,9 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</View>
+        <View {...ORDERED_ROW} style={{ paddingBottom: space[gap] }}>
+          {renderItem(item, index)}
+        </View>
       )}
       onEndReached={query.loadMore}
       tabIndex={0}

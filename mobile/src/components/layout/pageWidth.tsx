@@ -3,6 +3,8 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { measure } from '@/constants';
 
+import { useFontScale } from '../common/fontScale';
+
 const UsesWidth = createContext(false);
 
 /** The pages inside use a wide screen's width; all others stay a centred column. */
@@ -12,7 +14,7 @@ export function WidePages({ children }: { children: ReactNode }): ReactElement {
 
 /** Whether this page has room for things side by side. */
 export function useIsWide(): boolean {
-  const { width } = useWindowDimensions();
+  const width = useWindowDimensions().width / useFontScale();
   return use(UsesWidth) && width >= measure.wideFrom;
 }
 

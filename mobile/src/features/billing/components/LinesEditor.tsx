@@ -5,11 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconButton, Section } from '@/components/common';
+import { useFontScale } from '@/components/common/fontScale';
 import type { SchemaForm } from '@/components/form';
 import { Column, Inline, useIsWide } from '@/components/layout';
 import { space } from '@/constants';
 
 import { blankLine, type DraftValues } from '../services/draftValues';
+
+const FIGURE_WIDTH = 76;
+const PRICE_WIDTH = 130;
 
 interface LinesEditorProps {
   form: SchemaForm<DraftValues>;
@@ -26,6 +30,9 @@ interface LineProps extends LinesEditorProps {
 function Line({ form, index, only, fresh }: LineProps): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const scale = useFontScale();
+  const figure = { flexGrow: 1, width: FIGURE_WIDTH * scale };
+  const price = { flexGrow: 2, flexShrink: 1, width: PRICE_WIDTH * scale };
   const number = index + 1;
   const title = t('billing.form.line', { number });
   return (
@@ -37,17 +44,17 @@ function Line({ form, index, only, fresh }: LineProps): ReactElement {
               {(field) => <field.TextField autoFocus={fresh} label={t('billing.form.text')} />}
             </form.AppField>
           </View>
-          <View style={styles.figure}>
+          <View style={figure}>
             <form.AppField name={`lines[${index}].qty`}>
               {(field) => <field.DecimalField label={t('billing.form.qty')} />}
             </form.AppField>
           </View>
-          <View style={styles.price}>
+          <View style={price}>
             <form.AppField name={`lines[${index}].unitCents`}>
               {(field) => <field.AmountField label={t('billing.form.price')} />}
             </form.AppField>
           </View>
-          <View style={styles.figure}>
+          <View style={figure}>
             <form.AppField name={`lines[${index}].vatPct`}>
               {(field) => <field.DecimalField label={t('billing.form.vat')} />}
             </form.AppField>
@@ -102,6 +109,4 @@ const styles = StyleSheet.create({
   card: { gap: space.xxs, paddingBottom: space.xxs },
   text: { width: '100%' },
   wideText: { flexGrow: 20, width: 200 },
-  figure: { flexGrow: 1, width: 76 },
-  price: { flexGrow: 2, width: 130 },
 });

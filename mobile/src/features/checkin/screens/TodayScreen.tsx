@@ -21,7 +21,8 @@ import { type BoardRow, boardRows } from '../services/boardRows';
 
 type OpenSheet = { kind: 'walkIn' } | { kind: 'call' | 'more'; visit: Appointment };
 
-const rowType = (row: BoardRow): string => (row.visit ? row.lane : 'heading');
+// Not by lane: a row that changes lanes keeps its cell, and with it the keyboard's focus.
+const rowType = (row: BoardRow): string => (row.visit ? 'visit' : 'heading');
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { getClient, type Pet } from '@vetpractice/contract/pets';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, DetailRow, PersonAvatar, Row, RowGroup } from '@/components/common';
-import { Cells, Column, Inline, useIsWide } from '@/components/layout';
+import { Column, Inline, useIsWide } from '@/components/layout';
 import { measure, space } from '@/constants';
 import { BookButton } from '@/features/booking/components/BookButton';
 import { useFormat, useRead } from '@/hooks';
@@ -52,16 +52,21 @@ function PatientHead({ pet }: { pet: Pet }): ReactElement {
           onPress={() => router.push(`/staff/client/${clientId}`)}
         />
       </RowGroup>
-      <Cells minWidth={170}>
-        {!pet.deceasedOn && !pet.deletedAt && <BookButton compact params={{ petId: id }} />}
+      <Inline>
+        {!pet.deceasedOn && !pet.deletedAt && (
+          <View style={styles.action}>
+            <BookButton compact params={{ petId: id }} />
+          </View>
+        )}
         <Button
           compact
           variant="secondary"
+          style={styles.action}
           icon="receipt-outline"
           label={t('billing.staff.new')}
           onPress={() => router.push(`/staff/invoice/new?clientId=${clientId}&petId=${id}`)}
         />
-      </Cells>
+      </Inline>
     </>
   );
 }
@@ -99,5 +104,6 @@ export function PatientScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   side: { flexGrow: 0, flexShrink: 0, width: measure.sideColumn },
+  action: { flexGrow: 1, maxWidth: '100%' },
   blocks: { gap: space.block, paddingBottom: space.section },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, MonthGrid, PillButton } from '@/components/common';
+import { useIsCramped } from '@/components/common/useIsCramped';
 import { Inline } from '@/components/layout';
 import { Sheet } from '@/components/modal';
 import { useFormat, useRead, useStaffPractice } from '@/hooks';
@@ -19,6 +20,7 @@ export function showDay(date: CalendarDate, today: CalendarDate): void {
 
 export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDate>): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const format = useFormat();
   const { id: practiceId } = useStaffPractice();
   const { data: requests } = useRead(listRequests, {
@@ -38,7 +40,7 @@ export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDa
         />
         <PillButton
           icon="calendar-outline"
-          label={format.date(date, 'long')}
+          label={cramped ? format.date(date) : format.date(date, 'long')}
           onPress={() => setMonth(date)}
         />
         <IconButton

@@ -2,10 +2,11 @@ import type { Appointment } from '@vetpractice/contract/booking';
 import { callReceipt, type Receipt } from '@vetpractice/contract/checkin';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PillButton, type Status, StatusPill } from '@/components/common';
-import { Column, Inline } from '@/components/layout';
+import { Inline } from '@/components/layout';
+import { space } from '@/constants';
 import { useNow } from '@/hooks';
 import { dial } from '@/utils/dial';
 
@@ -29,25 +30,28 @@ export function CallReceipt({ visit, children }: CallReceiptProps): ReactElement
   const receipt = callReceipt(visit, useNow(1000));
   const phone = ['not_reached', 'no_app'].includes(receipt) && visit.ownerPhone;
   return (
-    <Column gap="none" align="flex-start" aria-live="polite">
-      <Inline gap="xs" style={styles.pills}>
-        {children}
-        <StatusPill label={t(`checkin.receipts.${receipt}`)} {...LOOKS[receipt]} />
-        {visit.callMailedAt !== null && receipt !== 'on_my_way' && (
-          <StatusPill label={t('checkin.receipts.mailed')} tone="neutral" icon="mail" />
-        )}
-      </Inline>
+    <Inline gap="xs" aria-live="polite">
+      {children}
+      <StatusPill label={t(`checkin.receipts.${receipt}`)} {...LOOKS[receipt]} />
+      {visit.callMailedAt !== null && receipt !== 'on_my_way' && (
+        <StatusPill label={t('checkin.receipts.mailed')} tone="neutral" icon="mail" />
+      )}
       {phone ? (
-        <PillButton
-          outlined
-          icon="call-outline"
-          label={phone}
-          accessibilityLabel={t('booking.phone', { phone })}
-          onPress={() => dial(phone)}
-        />
+        <View style={styles.phone}>
+          <PillButton
+            outlined
+            icon="call-outline"
+            label={phone}
+            accessibilityLabel={t('booking.phone', { phone })}
+            onPress={() => dial(phone)}
+          />
+        </View>
       ) : null}
-    </Column>
+    </Inline>
   );
 }
 
-const styles = StyleSheet.create({ pills: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  // Only its touch target is taller than the pills beside it.
+  phone: { marginVertical: -space.sm, maxWidth: '100%' },
+});

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps, IconButton, Text, Touchable } from '@/components/common';
+import { useIsCramped } from '@/components/common/useIsCramped';
 import { Column, Inline, useIsWide } from '@/components/layout';
 import { corner, measure, palette, space } from '@/constants';
 import { VisitPicture } from '@/features/booking/components/VisitPicture';
@@ -50,6 +51,7 @@ export const VisitRow = memo(function VisitRow({
 }: VisitRowProps): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const cramped = useIsCramped();
   const named = (action: RowAction): string =>
     `${t(`checkin.actions.${action}`)}: ${visit.petName}`;
   const more = (
@@ -66,15 +68,15 @@ export const VisitRow = memo(function VisitRow({
       aria-label={visit.petName}
       style={[styles.row, wide && styles.across, lane === 'called' && styles.called]}
     >
-      <Inline wrap={false} gap="lg" fill={wide}>
+      <Inline wrap={false} gap={cramped ? 'xxs' : 'lg'} fill={wide}>
         <View>
-          <VisitPicture visit={visit} size={48} />
+          {!cramped && <VisitPicture visit={visit} size={48} />}
           {position !== undefined && (
             <View
               accessible
               role="img"
               aria-label={t('checkin.waiting.position', { position })}
-              style={styles.position}
+              style={[styles.position, !cramped && styles.onPicture]}
             >
               <Text variant="tag" maxFontSizeMultiplier={1.3}>
                 {position}
@@ -108,9 +110,10 @@ export const VisitRow = memo(function VisitRow({
       </Column>
       {(wide || buttons.length > 0) && (
         <Inline justify="flex-end" style={wide && styles.buttons}>
-          {buttons.map(([action, variant]) => (
+          {buttons.map(([action, variant], index) => (
             <Button
-              key={action}
+              // The last button stays, and keeps the focus from Check in to Call to Complete.
+              key={buttons.length - index}
               compact
               variant={variant}
               label={t(`checkin.actions.${action}`)}
@@ -148,14 +151,12 @@ const styles = StyleSheet.create({
     borderColor: palette.white,
     borderRadius: corner.round,
     borderWidth: 2,
-    bottom: -space.xxs,
     justifyContent: 'center',
     minHeight: 26,
     minWidth: 26,
-    position: 'absolute',
-    right: -space.xs,
   },
-  buttons: { width: 300 },
+  onPicture: { bottom: -space.xxs, position: 'absolute', right: -space.xs },
+  buttons: { minWidth: 300 },
   button: { minWidth: 112 },
-  fullButton: { flexBasis: 120, flexGrow: 1 },
+  fullButton: { flexGrow: 1, maxWidth: '100%' },
 });

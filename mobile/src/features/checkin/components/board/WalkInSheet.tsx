@@ -34,7 +34,7 @@ export function WalkInSheet({ onClose }: { onClose: () => void }): ReactElement 
       icon="medkit-outline"
       tone="bad"
       title={label}
-      subtitle={t('checkin.walkIn.emergencyHelp')}
+      subtitle={searching ? undefined : t('checkin.walkIn.emergencyHelp')}
       control={<Toggle label={label} value={emergency} onChange={setEmergency} />}
     />
   );
