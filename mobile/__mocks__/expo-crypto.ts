@@ -7,3 +7,7 @@ export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
 export async function digest(algorithm: string, bytes: Uint8Array) {
   return Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer;
 }
+
+export async function digestStringAsync(algorithm: string, text: string) {
+  return createHash(algorithm).update(text).digest('hex');
+}

@@ -45,3 +45,11 @@ export const signOut = endpoint({
   summary: 'End this token',
   access: 'user',
 });
+
+export const revokeToken = endpoint({
+  method: 'POST',
+  path: '/auth/revoke',
+  summary: 'End a token by its SHA-256, which is all that a device keeps after an offline sign-out',
+  access: 'public',
+  body: z.object({ tokenHash: z.hash('sha256').toLowerCase() }),
+});

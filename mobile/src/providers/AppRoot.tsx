@@ -10,6 +10,7 @@ import { palette } from '@/constants';
 import { watchConnectivity } from '@/services/api';
 import { queryClient } from '@/services/queries';
 import { restoreSession, useSession } from '@/services/session';
+import { finishSignOuts } from '@/services/signOut';
 
 import { SessionSync } from './SessionSync';
 
@@ -26,6 +27,7 @@ export function AppRoot({ children }: PropsWithChildren): ReactNode {
     void restoreSession().then(hideSplashScreen);
     return watchConnectivity();
   }, []);
+  useEffect(() => finishSignOuts(), []);
 
   if (!known) return null;
   return (

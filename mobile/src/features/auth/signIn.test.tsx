@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInvitation, detachAccount, getMe } from '@vetpractice/contract/auth';
 import { createPet } from '@vetpractice/contract/pets';
+import * as SecureStore from 'expo-secure-store';
 
 import { useLiveStatus } from '@/services/live';
 import { useSession } from '@/services/session';
+import { signOut } from '@/services/signOut';
 
 import { newEmail } from '../../../../server/test/world';
 import {
+  act,
   fill,
   openApp,
   press,
@@ -70,4 +73,20 @@ test('an invitation link signs a new user up; a typo can be corrected; detaching
   await practice.manager.call(detachAccount, { params: { id: ben.clientId } });
   await waitFor(async () => expect(await stored()).not.toContain('Bruno'));
   await waitFor(() => expect(screen.queryByText(/Bruno/)).toBeNull());
+});
+
+test('a sign-out while offline keeps no token, and ends it once the server is back', async () => {
+  const owner = await (await world.practice()).owner();
+  await openApp(owner);
+  await setAirplaneMode(true);
+  await act(signOut);
+  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify([rows, [...SecureStore.keychain]])).not.toContain(owner.token);
+
+  await restartApp();
+  await setAirplaneMode(false);
+  await waitFor(async () => expect((await owner.attempt(getMe)).status).toBe(401));
+  await waitFor(async () =>
+    expect(String(await AsyncStorage.getAllKeys())).not.toMatch('signed-out'),
+  );
 });

@@ -12,6 +12,7 @@ import { joinPractice } from './joinPractice';
 import { mailSignInCode } from './mailSignInCode';
 import { listOpenInvitations, revokeInvitation } from './openInvitations';
 import { readUser } from './readUser';
+import { revokeToken } from './revokeToken';
 import { endSession } from './sessions';
 import { signIn } from './signIn';
 import { SIGN_INS_BY_IP } from './signInLimits';
@@ -28,6 +29,7 @@ export const authFeature: Feature = {
       return signIn(context, body);
     }),
     route(api.signOut, (context) => endSession(context, context.caller.sessionId)),
+    route(api.revokeToken, (context, { body }) => revokeToken(context, body.tokenHash)),
     route(api.getMe, (context) => readUser(context, context.caller.userId)),
     route(api.updateMe, (context, { body }) => updateProfile(context, body)),
     route(api.deleteAccount, (context) => deleteAccount(context)),

@@ -1,5 +1,6 @@
 import * as api from '@vetpractice/contract/auth';
 
+import { digestOf } from '../../../src/platform/secrets';
 import { idOf, sample } from '../sample';
 import { firstSignIn, fromAnotherNetwork, newAddress, newInvitation, newMember } from '../scene';
 import { newClient } from './pets';
@@ -16,6 +17,10 @@ export const authSamples = [
     body: await firstSignIn(scene),
   })),
   sample(api.signOut, async (scene) => ({ as: await newMember(scene) })),
+  sample(api.revokeToken, async (scene) => ({
+    as: scene.anonymous,
+    body: { tokenHash: digestOf((await newMember(scene)).token) },
+  })),
   sample(api.getMe, ({ owner }) => ({ as: owner })),
   sample(api.updateMe, ({ owner }) => ({ as: owner, body: { phone: '+49 171 5550123' } })),
   sample(api.deleteAccount, async (scene) => ({ as: await newMember(scene) })),
