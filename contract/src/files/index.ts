@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { because, emptyBody, endpoint, idParams, idSchema } from '../api';
 
 export const MAX_UPLOAD_BYTES = 200 * 1024 * 1024;
+/** What one account may hold in uploads that no record or pet has taken. */
+export const MAX_UNATTACHED_FILES = 200;
+export const MAX_UNATTACHED_BYTES = 1024 * 1024 * 1024;
 export const MAX_IMAGE_PIXELS = 100_000_000;
 /** The longest side of a pet's photo, in pixels. */
 export const PET_PHOTO_SIDE = 640;

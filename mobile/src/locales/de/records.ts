@@ -95,6 +95,8 @@ export const records: typeof english = {
     file_unavailable: 'Die hochgeladene Datei ist nicht mehr verfügbar. Wählen Sie sie erneut.',
     image_too_large: 'Dieses Bild hat mehr als 100 Megapixel',
     image_unreadable: 'Dieses Bild ist beschädigt',
+    too_many_uploads:
+      'Zu viele Ihrer hochgeladenen Dateien wurden nie gespeichert. Versuchen Sie es morgen erneut.',
     upload_broken: 'Die Datei ist nicht vollständig angekommen',
     photo_not_image: 'Wählen Sie ein JPEG- oder PNG-Bild',
     photo_camera_denied: 'Erlauben Sie die Kamera in den Einstellungen Ihres Telefons',

@@ -92,6 +92,7 @@ export const records = {
     file_unavailable: 'The upload is no longer available. Choose the file again.',
     image_too_large: 'This image has more than 100 megapixels',
     image_unreadable: 'This image is damaged',
+    too_many_uploads: 'Too many of your uploads were never saved. Try again tomorrow.',
     upload_broken: 'The file did not arrive whole',
     photo_not_image: 'Choose a JPEG or PNG image',
     photo_camera_denied: "Allow the camera in your phone's settings to take a photo",

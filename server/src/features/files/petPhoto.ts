@@ -4,6 +4,7 @@ import { fileIdOf, fileUrlOf, PET_PHOTO_SIDE } from '@vetpractice/contract/files
 
 import type { CallerContext } from '../../platform/context';
 import { InvalidField } from '../../platform/refusal';
+import { checkAllowance } from './allowance';
 import { attachFile, discardFile, ownUpload, uploadUnavailable } from './attach';
 import { openImage, unreadableImage } from './inspect';
 import { storedPath, storeFile } from './store';
@@ -30,6 +31,8 @@ export async function preparePetPhoto(
   if (!upload.mime.startsWith('image/')) {
     throw new InvalidField(FIELD, 'photo_not_image', 'A photo is a JPEG or PNG image');
   }
+  // A save that is refused later leaves its copy unattached.
+  await checkAllowance(context);
   const image = await openImage(storedPath(context, upload.id));
   const jpeg = await image
     .autoOrient()

@@ -7,6 +7,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { CallerContext } from '../../platform/context';
 import { InvalidField, Refusal } from '../../platform/refusal';
+import { checkAllowance, removeIfOverAllowance } from './allowance';
 import { inspectFile } from './inspect';
 import { storeFile } from './store';
 
@@ -48,13 +49,14 @@ export async function receiveUpload(
   request: FastifyRequest,
 ): Promise<UploadedFile> {
   if (!request.isMultipart()) throw notOneFile();
-  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + ENVELOPE_BYTES) {
-    throw tooLarge();
-  }
+  const announced = Number(request.headers['content-length'] ?? 0) - ENVELOPE_BYTES;
+  if (announced > MAX_UPLOAD_BYTES) throw tooLarge();
+  await checkAllowance(context, { files: 1, bytes: Math.max(announced, 0) });
   request.raw.setTimeout(UPLOAD_IDLE_MS, () => request.raw.destroy());
   const { id, mime, size } = await storeFile(context, async (target) => {
     await writeBody(request, target);
     return inspectFile(target);
   });
+  await removeIfOverAllowance(context, id);
   return { url: fileUrlOf(id), mime, size };
 }
