@@ -8,6 +8,8 @@ export const emptyBody = z.object({}).default({});
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+// No language needs them, and the time to normalise a pile grows with its square.
+const PILED_ACCENTS = /\p{M}{31}/u;
 
 // A phone's contacts and a mail put these around what is copied from them.
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
@@ -22,12 +24,12 @@ export function plainText(max: number): z.ZodString {
     .string()
     .overwrite(withoutInvisible)
     .trim()
+    .refine((value) => !UNSTORABLE.test(value) && !PILED_ACCENTS.test(value), {
+      ...because('invalid_characters', 'Contains characters that are not text'),
+      abort: true,
+    })
     .normalize('NFC')
-    .max(max)
-    .refine(
-      (value) => !UNSTORABLE.test(value),
-      because('invalid_characters', 'Contains characters that are not text'),
-    );
+    .max(max);
 }
 
 export function requiredText(max: number): z.ZodString {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { because, endpoint, idParams, withoutSeparators } from '../api';
+import { because, endpoint, idParams, plainText, withoutSeparators } from '../api';
 import {
   type Appointment,
   appointmentSchema,
@@ -48,10 +48,7 @@ export function checkinRefusal(
   return outside ?? (visit.pendingDocuments.length > 0 ? 'documents_pending' : null);
 }
 
-const typedDigits = z
-  .string()
-  .max(40)
-  .transform((typed) => withoutSeparators(typed.normalize('NFKC')));
+const typedDigits = plainText(40).transform((typed) => withoutSeparators(typed.normalize('NFKC')));
 
 export const codeEntrySchema = z.object({
   code: typedDigits.refine(

@@ -18,16 +18,27 @@ function countPoints(strokes: Strokes): number {
   return strokes.reduce((sum, stroke) => sum + stroke.length, 0);
 }
 
-export const signatureSchema = z
-  .array(z.array(z.object({ x: coordinate, y: coordinate })))
-  .refine(
-    (strokes) => countPoints(strokes) >= MIN_SIGNATURE_POINTS,
-    because('signature_too_short', `A signature needs at least ${MIN_SIGNATURE_POINTS} points`),
-  )
-  .refine(
-    (strokes) => countPoints(strokes) <= MAX_SIGNATURE_POINTS,
-    because('signature_too_long', 'A signature has at most 20,000 points'),
-  );
+/** Counts what was sent before any point is checked, which would take long for a flood of them. */
+function withinLimit(sent: Strokes, context: z.RefinementCtx): Strokes {
+  if (Array.isArray(sent) && Math.max(sent.length, sent.flat().length) > MAX_SIGNATURE_POINTS) {
+    const { error, params } = because(
+      'signature_too_long',
+      'A signature has at most 20,000 points',
+    );
+    context.addIssue({ code: 'custom', message: error, params });
+  }
+  return sent;
+}
+
+export const signatureSchema = z.preprocess(
+  withinLimit,
+  z
+    .array(z.array(z.object({ x: coordinate, y: coordinate })))
+    .refine(
+      (strokes) => countPoints(strokes) >= MIN_SIGNATURE_POINTS,
+      because('signature_too_short', `A signature needs at least ${MIN_SIGNATURE_POINTS} points`),
+    ),
+);
 
 /** A signature as one SVG path in a box of its own size. */
 export const signatureDrawingSchema = z.object({

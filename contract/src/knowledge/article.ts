@@ -29,6 +29,7 @@ export const articleInputSchema = z.object({
   body: requiredText(50_000),
   species: z
     .array(speciesSchema)
+    .max(50)
     .default([])
     .transform((chosen) => SPECIES.filter((species) => chosen.includes(species))),
   published: z.boolean().default(false),

@@ -10,6 +10,7 @@ export const petNameSchema = requiredText(40);
 /** Text, not a number: its leading zeros count. */
 export const microchipSchema = z
   .string()
+  .max(100, { abort: true })
   .normalize('NFKC')
   .overwrite(withoutSeparators)
   .refine(

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { refuseLacking, type Principal } from '../caller';
 import type { Context } from '../context';
-import { forbidden, unauthorized } from '../refusal';
+import { forbidden, Refusal, unauthorized } from '../refusal';
 import type { Authenticate, Route } from './route';
 
 declare module 'fastify' {
@@ -55,7 +55,10 @@ export function registerRoute(
     onRequest: access === 'public' ? [] : [guard],
     preValidation: (request, _reply, done) => {
       request.body ??= {};
-      done();
+      // Such a body is left unread, and would pass for an empty one.
+      done(
+        body && request.isMultipart() ? new Refusal(415, 'bad_request', 'Send JSON') : undefined,
+      );
     },
     async handler(request, reply) {
       const { principal } = request;
