@@ -21,11 +21,13 @@ async function keeperOf(
   const { caller } = context;
   const named = body.clientId ?? body.ownerId;
   if (named && named !== caller.userId && !caller.clientIds.includes(named)) {
-    if (caller.staffPracticeIds.length === 0) throw notFound('Owner');
+    const worksThere = caller.staffPracticeIds.some((id) => id === (body.practiceId ?? id));
+    if (!worksThere) throw notFound('Owner');
     const practiceId = practiceFor(caller, 'staff', body.practiceId);
     return { practiceId, clientId: (await findClient(context, practiceId, named)).id };
   }
   const own = caller.links.find((link) => link.clientId === named);
+  if (own && body.practiceId && own.practiceId !== body.practiceId) throw notFound('Owner');
   const practiceId = practiceFor(caller, 'linked', own?.practiceId ?? body.practiceId);
   const clientId = caller.links.find((link) => link.practiceId === practiceId)?.clientId;
   if (clientId) return { practiceId, clientId };
@@ -34,11 +36,11 @@ async function keeperOf(
 }
 
 export async function createPet(outer: CallerContext, body: Body): Promise<Pet> {
+  const { ownerId, ...fields } = body;
+  const keeper = await keeperOf(outer, body);
+  await checkBirthDate(outer, keeper.practiceId, fields);
   const photoUrl = await preparePetPhoto(outer, body.photoUrl);
   return transact(outer, async (context) => {
-    const { ownerId, ...fields } = body;
-    const keeper = await keeperOf(context, body);
-    await checkBirthDate(context, keeper.practiceId, fields);
     const { id } = onlyRow(
       await context.db
         .insert(pets)

@@ -17,21 +17,32 @@ export const petColumns = {
   ownerName: clients.name,
 };
 
-/** A pet that the caller may see. One that its owner deleted is left to the practice alone. */
-export async function findPet({ db, caller }: CallerContext, id: string): Promise<Pet> {
+/**
+ * A pet that the caller may see. One that its owner deleted is left to the practice alone. When
+ * something of the pet's was `sought`, a 404 names that, just as if it did not exist.
+ */
+export async function findPet(
+  { db, caller }: CallerContext,
+  id: string,
+  sought = 'Pet',
+): Promise<Pet> {
   const rows = await db
     .select(petColumns)
     .from(pets)
     .innerJoin(clients, eq(clients.id, pets.clientId))
     .where(and(eq(pets.id, id), visibleTo(caller, pets)));
-  const pet = firstOrNotFound(rows, 'Pet');
-  if (pet.deletedAt && !isStaffOf(caller, pet.practiceId)) throw notFound('Pet');
+  const pet = firstOrNotFound(rows, sought);
+  if (pet.deletedAt && !isStaffOf(caller, pet.practiceId)) throw notFound(sought);
   return pet;
 }
 
 /** A pet of a practice where the caller works. */
-export async function findPatient(context: CallerContext, id: string): Promise<Pet> {
-  const pet = await findPet(context, id);
+export async function findPatient(
+  context: CallerContext,
+  id: string,
+  sought?: string,
+): Promise<Pet> {
+  const pet = await findPet(context, id, sought);
   if (!isStaffOf(context.caller, pet.practiceId)) throw forbidden();
   return pet;
 }

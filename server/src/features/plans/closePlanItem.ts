@@ -17,7 +17,7 @@ export function closePlanItem(
 ): Promise<PlanItem> {
   return transact(outer, async (context) => {
     const before = await readPlanItem(context, id);
-    const pet = await findPet(context, before.petId);
+    const pet = await findPet(context, before.petId, 'Plan item');
     const openToOwner = state === 'done' && ownerMayFinish(before);
     if (!openToOwner && !isStaffOf(context.caller, pet.practiceId)) throw forbidden();
 

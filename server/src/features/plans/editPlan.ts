@@ -54,7 +54,7 @@ export function editPlanItem(
   { params: { id }, body }: EndpointInput<typeof updatePlanItem>,
 ): Promise<PlanItem> {
   return transact(outer, async (context) => {
-    const pet = await findPatient(context, (await readPlanItem(context, id)).petId);
+    const pet = await findPatient(context, (await readPlanItem(context, id)).petId, 'Plan item');
     if (hasChanges(body) && !(await changeIfOpen(context, id, body))) throw alreadyClosed();
     return announceItem(context, pet, id);
   });

@@ -56,7 +56,7 @@ export async function readPlanItem(context: Context, id: string): Promise<PlanIt
 
 export async function findPlanItem(context: CallerContext, id: string): Promise<PlanItem> {
   const item = await readPlanItem(context, id);
-  await findPet(context, item.petId);
+  await findPet(context, item.petId, 'Plan item');
   return item;
 }
 

@@ -35,7 +35,7 @@ export async function findMedication(context: CallerContext, id: string): Promis
     .from(medications)
     .where(and(eq(medications.id, id), isNull(medications.withdrawnAt)));
   const medication = firstOrNotFound(rows, 'Medication');
-  await findPet(context, medication.petId);
+  await findPet(context, medication.petId, 'Medication');
   return medication;
 }
 

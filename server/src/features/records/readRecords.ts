@@ -66,7 +66,7 @@ export async function findRecord(context: CallerContext, id: string): Promise<Me
     .leftJoin(users, eq(users.id, records.createdBy))
     .where(eq(records.id, id));
   const record = firstOrNotFound(rows, 'Record');
-  const { name, practiceId } = await findPet(context, record.petId);
+  const { name, practiceId } = await findPet(context, record.petId, 'Record');
   if (record.withdrawnAt && !isStaffOf(context.caller, practiceId)) throw notFound('Record');
   return { ...record, petName: name, practiceId };
 }
