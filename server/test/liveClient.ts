@@ -4,7 +4,7 @@ import WebSocket from 'ws';
 /** Resolves once the server has said `ready`, or has closed the socket. */
 export async function openLive(url: string, token: string) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/api${LIVE_PATH}`);
-  const events = [];
+  const events: Record<string, unknown>[] = [];
   const closed = new Promise<number>((resolve) => socket.on('close', resolve));
   socket.on('error', () => {});
   socket.on('open', () => socket.send(JSON.stringify({ token })));
@@ -12,7 +12,8 @@ export async function openLive(url: string, token: string) {
 
   /** The first event, past or coming, that has these fields. */
   async function waitFor(fields: object) {
-    const matches = (event) => Object.entries(fields).every(([key, value]) => event[key] === value);
+    const matches = (event: Record<string, unknown>) =>
+      Object.entries(fields).every(([key, value]) => event[key] === value);
     while (!events.some(matches)) await new Promise((resolve) => socket.once('message', resolve));
     return events.find(matches);
   }

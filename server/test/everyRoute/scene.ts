@@ -58,7 +58,7 @@ export async function dayIn(scene: Scene, days: number): Promise<CalendarDate> {
 }
 
 export function newAddress(): string {
-  return `sample-${randomUUID()}@example.com`;
+  return `sample-${randomUUID().replaceAll('-', '')}@example.com`;
 }
 
 /** Behind a trusted proxy, this keeps many sign-ins from meeting the limit for one network. */

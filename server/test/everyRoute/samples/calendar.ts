@@ -6,7 +6,6 @@ import { dayIn, type Scene } from '../scene';
 import { bookedVisit, newSlot, slotInput } from '../visits';
 
 const HOURS = { weekday: 7, from: '04:05', to: '05:05', durationMin: 20, capacity: 1 };
-const CLOSED_FOR = 'Sample closure';
 const CLOSED_IN_DAYS = 300;
 
 const ofPractice = ({ manager, practiceId }: Scene) => ({ as: manager, query: { practiceId } });
@@ -29,12 +28,13 @@ async function aboutNewHours(scene: Scene) {
 async function closureInput(scene: Scene) {
   const { manager, practiceId, practice } = scene;
   const { items } = await manager.call(api.listClosures, { query: { practiceId } });
-  for (const { id } of items.filter(({ reason }) => reason === CLOSED_FOR)) {
+  const eve = await dayIn(scene, CLOSED_IN_DAYS - 2);
+  for (const { id } of items.filter(({ end }) => end > eve)) {
     await manager.call(api.deleteClosure, { params: { id } });
   }
   const { start } = await bookedVisit(scene, CLOSED_IN_DAYS * DAY_MS);
   const day = dateAt(start, practice.offsets);
-  return { practiceId, from: day, to: day, reason: CLOSED_FOR };
+  return { practiceId, from: day, to: day, reason: 'Team outing' };
 }
 
 async function aboutNewClosure(scene: Scene) {

@@ -28,5 +28,10 @@ export const planSamples = [
     as: scene.owner,
     body: {},
   })),
+  sample(api.reopenPlanItem, async (scene) => {
+    const request = { ...(await aboutNewItem(scene)), as: scene.owner, body: {} };
+    await scene.owner.call(api.finishPlanItem, request);
+    return request;
+  }),
   sample(api.skipPlanItem, async (scene) => ({ ...(await aboutNewItem(scene)), body: {} })),
 ];
