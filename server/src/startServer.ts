@@ -4,6 +4,7 @@ import { FEATURES } from './features';
 import { authenticate } from './features/auth/authenticate';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database/types';
+import { closeGracefully } from './platform/http/closeGracefully';
 import { createHttpServer } from './platform/http/createHttpServer';
 import { forgetLapsedCounters } from './platform/limits/rateLimit';
 import { LiveHub } from './platform/live/hub';
@@ -12,6 +13,8 @@ import { mailJob } from './platform/mail/mail';
 import type { Job } from './platform/outbox/jobs';
 import { startWorker, type Worker } from './platform/outbox/worker';
 import { SetupError } from './platform/refusal';
+
+const STOP_GRACE_MS = 30_000;
 
 export interface ServerOptions {
   /** The app's web build. */
@@ -23,8 +26,8 @@ export interface ServerOptions {
 export interface RunningServer {
   url: string;
   worker: Worker;
-  /** Finishes the requests and jobs under way. The database stays open. */
-  stop(): Promise<void>;
+  /** Finishes the jobs under way, and gives requests `graceMs` to end. The database stays open. */
+  stop(graceMs?: number): Promise<void>;
 }
 
 /** Serves a database that is already migrated. */
@@ -61,8 +64,8 @@ export async function startServer(
   return {
     url,
     worker,
-    async stop() {
-      await Promise.all([app.close(), worker.stop()]);
+    async stop(graceMs = STOP_GRACE_MS) {
+      await Promise.all([closeGracefully(app, graceMs), worker.stop()]);
     },
   };
 }

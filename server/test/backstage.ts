@@ -68,7 +68,7 @@ export async function startBackstage(options: BackstageOptions = {}) {
         .map((piece, index) => (index % 2 ? sql.param(values[Number(piece) - 1]) : sql.raw(piece)));
       return (await database.db.execute(sql.join(pieces))).rows;
     },
-    stopServing: () => server.stop(),
+    stopServing: (graceMs?: number) => server.stop(graceMs),
     /** On the same port and data. */
     async serveAgain() {
       server = await startServer(context, database, options);
