@@ -1,15 +1,16 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 export interface ThrowawayPostgres {
   url: string;
   /** `immediate` is a crash, and `fast` is what an upgrade of the package does. */
-  halt(mode: 'fast' | 'immediate'): void;
-  startAgain(): void;
+  halt(mode: 'fast' | 'immediate'): Promise<unknown>;
+  startAgain(): Promise<unknown>;
   /** Deletes its data too. */
   stop(): void;
 }
@@ -57,6 +58,12 @@ export async function startPostgres(
   const call = (name: string, ...args: string[]): void => {
     execFileSync(postgresProgram(name), ['-D', 'data', ...args], { cwd: folder, ...user });
   };
+  // Unlike `call`, it lets this process keep up its load meanwhile.
+  const control = (...args: string[]): Promise<unknown> =>
+    promisify(execFile)(postgresProgram('pg_ctl'), ['-D', 'data', ...args], {
+      cwd: folder,
+      ...user,
+    });
   const port = await freePort();
   const all = {
     port,
@@ -83,8 +90,8 @@ export async function startPostgres(
   call('pg_ctl', ...start, 'start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    halt: (mode) => call('pg_ctl', '-m', mode, 'stop'),
-    startAgain: () => call('pg_ctl', ...start, 'start'),
+    halt: (mode) => control('-m', mode, 'stop'),
+    startAgain: () => control(...start, 'start'),
     stop() {
       const running = existsSync(path.join(folder, 'data/postmaster.pid'));
       if (running) call('pg_ctl', '-m', 'immediate', 'stop');

@@ -34,13 +34,14 @@ export async function inMemoryDatabase() {
   return embeddedDatabase(await startPglite({ loadDataDir: await migratedCopy() }));
 }
 
-export async function createEmptyPostgres(serverUrl = TEST_POSTGRES!) {
+/** `options` are those of `create database`. */
+export async function createEmptyPostgres(options = '') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(serverUrl);
+  const client = new pg.Client(TEST_POSTGRES);
   await client.connect();
-  await client.query(`create database ${name}`);
+  await client.query(`create database ${name} ${options}`);
   await client.end();
-  const url = new URL(serverUrl);
+  const url = new URL(TEST_POSTGRES!);
   url.pathname = name;
   return url.href;
 }

@@ -7,7 +7,15 @@ import { create, extract } from 'tar';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { backUp, contentsOf, emptyDatabase, FIRST_ARCHIVE, restored } from '../../test/archives';
-import { launchCli, PATIENTLY, runCli, scratchFolder, serveCli } from '../../test/cliProcess';
+import {
+  initPractice,
+  launchCli,
+  PATIENTLY,
+  runCli,
+  scratchFolder,
+  serveCli,
+} from '../../test/cliProcess';
+import { steadyWrites } from '../../test/steadyWrites';
 import { createEmptyPostgres, TEST_POSTGRES } from '../../test/testDatabase';
 
 test(
@@ -78,7 +86,7 @@ test('a restore or a backup that is killed can be run again, and leaves no scrat
 
   const { files, manifest } = await contentsOf(FIRST_ARCHIVE);
   const firstFile = path.join(settings.DATA_DIR, 'files', Object.keys(files)[0]);
-  await killAt(firstFile, ['restore', FIRST_ARCHIVE]);
+  await killAt(`${firstFile}.part`, ['restore', FIRST_ARCHIVE]);
   await restored(FIRST_ARCHIVE, settings.DATABASE_URL, settings.DATA_DIR);
   expect(scratch()).toEqual([]);
 
@@ -90,6 +98,25 @@ test('a restore or a backup that is killed can be run again, and leaves no scrat
     manifest: { rowCounts: manifest.rowCounts },
   });
   expect(scratch()).toEqual([]);
+});
+
+test.runIf(TEST_POSTGRES)('a backup beside a busy server is of one instant', async () => {
+  const settings = { DATA_DIR: scratchFolder(), DATABASE_URL: await createEmptyPostgres() };
+  await initPractice(settings);
+  const server = await serveCli(settings);
+  const { practice, owner } = await server.practiceAndOwner();
+  const writes = await steadyWrites(practice, owner);
+  const stopWriting = writes.start(server.url);
+  await writes.progress();
+  const file = await backUp(settings);
+  await stopWriting();
+  expect(writes.failures).toEqual([]);
+
+  const { tables, files } = await contentsOf(file);
+  const standing = tables.appointments.filter(({ state }) => state !== 'cancelled').length;
+  expect([tables.slots[0].booked, tables.documents.length]).toEqual([standing, 4 * standing]);
+  expect(tables.medical_records.length).toBeGreaterThan(0);
+  expect(tables.medical_records.filter((record) => !files[record.file_id])).toEqual([]);
 });
 
 test.runIf(TEST_POSTGRES)(

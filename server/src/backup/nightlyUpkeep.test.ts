@@ -28,7 +28,6 @@ test.skipIf(TEST_POSTGRES)(
   async () => {
     await world.runJobs();
     expect(existsSync(folder)).toBe(false);
-    await world.setNow('2027-01-12T00:00:00.000Z');
     const practice = await world.practice();
     await upload(practice.manager, pdfSaying('Blood count'));
     expect(await backupsAt('2027-01-12T00:00:00.000Z')).toEqual([]);

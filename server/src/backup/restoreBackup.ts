@@ -1,5 +1,5 @@
 import { constants, createReadStream } from 'node:fs';
-import { copyFile } from 'node:fs/promises';
+import { copyFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -8,7 +8,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { migrate } from '../platform/database/migrate';
 import type { Db } from '../platform/database/types';
-import { syncToDisk } from '../platform/disk';
+import { PARTIAL_SUFFIX, syncToDisk } from '../platform/disk';
 import { SetupError } from '../platform/refusal';
 import { filesDir } from '../platform/settings';
 import {
@@ -104,9 +104,11 @@ async function copyFiles(
 ): Promise<void> {
   const countFile = fileCounter(files.length, progress);
   for (const name of files) {
-    const copy = path.join(into, name);
+    // On a move to PostgreSQL the file is there already, and a crash must not leave it cut short.
+    const copy = path.join(into, name + PARTIAL_SUFFIX);
     await copyFile(path.join(folder, 'files', name), copy, constants.COPYFILE_FICLONE);
     await syncToDisk(copy);
+    await rename(copy, path.join(into, name));
     countFile();
   }
   await syncToDisk(into);

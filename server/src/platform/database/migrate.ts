@@ -20,12 +20,21 @@ export async function schemaVersion(db: Db): Promise<number> {
   return rows.length;
 }
 
+/** In another encoding the tables are made, but no name can be stored in them. */
+async function requireUtf8(db: Db): Promise<void> {
+  const { rows } = await db.execute(sql`select 1 where getdatabaseencoding() = 'UTF8'`);
+  if (rows.length === 0) {
+    throw new SetupError('DATABASE_URL must name a database with the encoding UTF8.');
+  }
+}
+
 /**
  * Brings the database to `version`, wholly or not at all. Drizzle's own runner takes no lock and
  * accepts a database from a newer release.
  */
 export async function migrate(database: Db, version?: number): Promise<void> {
   const migrations = knownMigrations();
+  await requireUtf8(database);
   await database.transaction(async (db) => {
     await db.execute(sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
     await db.execute(sql`create table if not exists schema_migrations (hash text primary key)`);
