@@ -6,8 +6,7 @@ import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/te
 
 import { openRemoteWorld } from '../../server/test/remoteWorld';
 import type { Person, TestPractice, World } from '../../server/test/world';
-
-export const DESK = { viewport: { width: 1280, height: 800 } };
+import { signedInState } from './devices';
 
 const webRoot = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
@@ -26,15 +25,6 @@ interface Fixtures {
   ) => Promise<Page>;
   /** Sets the server's clock and every browser's. */
   setTime: (instant: string) => Promise<void>;
-}
-
-function signedInState(origin: string, { token, user }: Person) {
-  const mode = user.role === 'owner' ? 'owner' : 'staff';
-  const localStorage = [
-    { name: 'secret/token', value: token },
-    { name: 'session', value: JSON.stringify({ user, mode, staffPracticeId: null }) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 export const test = base.extend<Fixtures, { world: World }>({
