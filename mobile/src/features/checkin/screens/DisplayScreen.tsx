@@ -14,7 +14,7 @@ import { callApi, hasCode } from '@/services/api';
 import { queryClient, readKey } from '@/services/queries';
 import { useSession } from '@/services/session';
 
-import { LazyCodePoster } from '../components/display/LazyCodePoster';
+import { CodePoster } from '../components/display/CodePoster';
 import { useStayAwake } from '../hooks/useStayAwake';
 import { displayToken } from '../services/displayToken';
 
@@ -53,9 +53,9 @@ function RunningDisplay({ token, onEnd }: { token: string; onEnd: () => void }):
     ? Math.min(height * 0.72, width * 0.44)
     : Math.min(width * 0.72, height * 0.46);
   return (
-    <LazyCodePoster practice={query.data} qrSize={Math.round(qrSize)} across={across}>
+    <CodePoster practice={query.data} qrSize={Math.round(qrSize)} across={across}>
       <PillButton outlined label={t('checkin.display.stop')} onPress={() => void stop()} />
-    </LazyCodePoster>
+    </CodePoster>
   );
 }
 

@@ -17,7 +17,7 @@ import { confirm } from '@/components/modal';
 import { useFormat, useRead, useStaffPractice, useWrite } from '@/hooks';
 import { signOut } from '@/services/signOut';
 
-import { LazyCodePoster } from '../components/display/LazyCodePoster';
+import { CodePoster } from '../components/display/CodePoster';
 import { displayToken } from '../services/displayToken';
 
 async function becomeDisplay(token: string): Promise<void> {
@@ -84,7 +84,7 @@ export function DisplaysScreen(): ReactElement {
   const todaysCode = (
     <Card variant="cream">
       <QueryView query={secret}>
-        {(reply) => <LazyCodePoster practice={{ ...practice, ...reply }} qrSize={220} />}
+        {(reply) => <CodePoster practice={{ ...practice, ...reply }} qrSize={220} />}
       </QueryView>
     </Card>
   );

@@ -9,13 +9,13 @@ import { space } from '@/constants';
 import { PetAppointments } from '@/features/booking/components/PetAppointments';
 import { PlanSegment } from '@/features/plans/components/PlanSegment';
 import { FileSegment } from '@/features/records/components/FileSegment';
-import { CertificateSegment } from '@/features/vaccinations/components/CertificateSegment';
+import { CertificateView } from '@/features/vaccinations/components/CertificateView';
 
 function Vaccinations({ pet, header }: { pet: Pet; header: ReactNode }): ReactElement {
   return (
     <ScrollView style={styles.scroller} contentContainerStyle={styles.blocks}>
       {header}
-      <CertificateSegment pet={pet} />
+      <CertificateView petId={pet.id} />
     </ScrollView>
   );
 }

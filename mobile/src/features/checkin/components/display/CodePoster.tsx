@@ -13,7 +13,7 @@ import { useDayCode } from '../../hooks/useDayCode';
 import { spacedDigits } from '../../services/dayCode';
 import { PrintButton } from './PrintButton';
 
-export interface CodePosterProps {
+interface CodePosterProps {
   practice: DisplayedPractice;
   qrSize: number;
   /** The words stand beside the QR, not around it. */
