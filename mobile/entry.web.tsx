@@ -1,13 +1,17 @@
 import '@expo/metro-runtime';
+import { getHome } from '@vetpractice/contract/home';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ComponentType, ReactNode } from 'react';
 
-// Each page is a file of its own, loaded when it opens. The router's `asyncRoutes` would split the
-// layouts too: they would load one after another, and a link's target would be lost meanwhile.
-const layouts = require.context('./app', true, /_layout\.tsx$/);
-const pages = require.context('./app', true, /^(?!.*_layout).*\.tsx$/, 'lazy');
+import { queryClient, readQuery } from '@/services/queries';
+import { restoreSession, useSession } from '@/services/session';
+
+// Each page but Home is a file of its own, loaded when it opens. The router's `asyncRoutes` would
+// split the layouts too: they would load one after another, and a link's target would be lost.
+const upFront = require.context('./app', true, /(_layout|\(tabs\)\/index)\.tsx$/);
+const pages = require.context('./app', true, /^(?!.*(_layout|\(tabs\)\/index)).*\.tsx$/, 'lazy');
 
 type RouteModule = { default: ComponentType };
 
@@ -35,8 +39,15 @@ function pageOnDemand(file: string): RouteModule {
 const pageModules = new Map(pages.keys().map((file) => [file, pageOnDemand(file)]));
 
 const routes = Object.assign(
-  <Module,>(file: string) => (pageModules.get(file) ?? layouts(file)) as Module,
-  { keys: () => [...layouts.keys(), ...pages.keys()], resolve: layouts.resolve, id: layouts.id },
+  <Module,>(file: string) => (pageModules.get(file) ?? upFront(file)) as Module,
+  { keys: () => [...upFront.keys(), ...pages.keys()], resolve: upFront.resolve, id: upFront.id },
 );
 
-registerRootComponent(() => <ExpoRoot context={routes} />);
+// Home's request is on its way while the router starts, which takes longer than the reply.
+void restoreSession().then(() => {
+  const { user, mode } = useSession.getState();
+  if (user && mode === 'owner' && location.pathname === '/') {
+    void queryClient.prefetchQuery(readQuery(getHome, undefined));
+  }
+  registerRootComponent(() => <ExpoRoot context={routes} />);
+});

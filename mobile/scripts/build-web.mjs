@@ -9,6 +9,7 @@ import zlib from 'node:zlib';
 
 import { appRoot, expo } from './expo.mjs';
 import { copyPdfReader } from './pdf-reader.mjs';
+import { splitStartUpScript } from './start-up-script.mjs';
 
 const dist = path.join(appRoot, 'dist');
 const quick = process.argv.includes('--quick');
@@ -54,6 +55,7 @@ expo('export', '--platform', 'web', '--output-dir', dist);
 execFileSync(process.execPath, [path.join(appRoot, 'scripts/web-fonts.mjs'), dist], {
   stdio: 'inherit',
 });
+splitStartUpScript(dist);
 copyPdfReader(dist);
 writeServiceWorker();
 const texts = filesIn(dist).filter((file) => /\.(html|m?js|css|json|svg|ttf|ico)$/.test(file));

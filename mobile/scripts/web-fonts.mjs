@@ -25,6 +25,10 @@ function charactersIn(ranges) {
   });
 }
 
+/** Every first screen shows these, so they load beside its script. */
+const PRELOADED = ['text-400-latin', 'text-700-latin', 'icons'];
+const preloads = [];
+
 async function writeSubset(name, source, codePoints) {
   const font = await subsetFont(
     await readFile(path.resolve(APP, source)),
@@ -34,6 +38,9 @@ async function writeSubset(name, source, codePoints) {
   const file = `assets/fonts/${name}.${createHash('md5').update(font).digest('hex')}.woff2`;
   await mkdir(path.join(exportDir, 'assets/fonts'), { recursive: true });
   await writeFile(path.join(exportDir, file), font);
+  if (PRELOADED.includes(name)) {
+    preloads.push(`<link rel="preload" href="/${file}" as="font" crossorigin>`);
+  }
   return `src:url(/${file}) format("woff2")`;
 }
 
@@ -79,5 +86,8 @@ const page = path.join(exportDir, 'index.html');
 const html = await readFile(page, 'utf8');
 await writeFile(
   page,
-  html.replace('</head>', `<style>${faces.join('')}${focusRing}</style></head>`),
+  html.replace(
+    '</head>',
+    `${preloads.join('')}<style>${faces.join('')}${focusRing}</style></head>`,
+  ),
 );

@@ -1,5 +1,7 @@
 import { i18n } from '@/locales';
 
+import { afterHome } from './afterHome';
+
 /** Long enough for the first screen to have loaded what it needs. */
 const PRECACHE_AFTER_MS = 3000;
 
@@ -12,8 +14,8 @@ i18n.on('languageChanged', describePage);
 
 // Browsers have service workers only on https and localhost.
 if (!__DEV__ && 'serviceWorker' in navigator) {
-  setTimeout(() => {
+  afterHome(PRECACHE_AFTER_MS, () => {
     // Offline it fails, and the next start tries again.
     void Promise.allSettled([navigator.serviceWorker.register('/service-worker.js')]);
-  }, PRECACHE_AFTER_MS);
+  });
 }

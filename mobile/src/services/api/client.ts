@@ -17,6 +17,8 @@ const GATEWAY_STATUSES = [502, 503, 504];
 const http = create({
   timeout: TIMEOUT_MS,
   validateStatus: null,
+  // No cookies are used, and looking for one would hold each request back in a browser.
+  withXSRFToken: false,
   paramsSerializer: { indexes: null },
 });
 

@@ -52,6 +52,7 @@ useSession.subscribe(({ user, mode, staffPracticeId }) => {
 
 /** Needs no connection: the user is stored beside the token. */
 export async function restoreSession(): Promise<void> {
+  if (useSession.getState().known) return;
   const [token, json] = await Promise.all([
     // Android refuses a value whose key it has lost, which leaves signing in again.
     secrets.read(TOKEN_KEY).catch(() => null),

@@ -1,6 +1,7 @@
 import { Suspense, useEffect, useState } from 'react';
 import type { ComponentType, ReactNode } from 'react';
 
+import { afterHome } from '@/services/afterHome';
 import { pushGateway } from '@/services/live';
 import { ownerLinks, useSession } from '@/services/session';
 
@@ -8,14 +9,15 @@ const AFTER_FIRST_PAINT_MS = 400;
 
 function LateHosts({ hosts }: { hosts: readonly ComponentType[] }): ReactNode {
   const [due, setDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      setDue(true);
-      // Offline this fails, and the next start tries again.
-      void Promise.allSettled([pushGateway.register()]);
-    }, AFTER_FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(
+    () =>
+      afterHome(AFTER_FIRST_PAINT_MS, () => {
+        setDue(true);
+        // Offline this fails, and the next start tries again.
+        void Promise.allSettled([pushGateway.register()]);
+      }),
+    [],
+  );
 
   if (!due) return null;
   return hosts.map((Host, index) => (
