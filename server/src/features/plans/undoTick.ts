@@ -31,7 +31,7 @@ async function removeRepeat({ db }: Context, item: PlanItem, dueAt: Instant): Pr
 export function undoTick(outer: CallerContext, id: string): Promise<PlanItem> {
   return transact(outer, async (context) => {
     const item = await readPlanItem(context, id);
-    const pet = await findPet(context, item.petId);
+    const pet = await findPet(context, item.petId, 'Plan item');
     if (!ownerMayFinish(item) && !isStaffOf(context.caller, pet.practiceId)) throw forbidden();
     if (item.state === 'open') return item;
 
