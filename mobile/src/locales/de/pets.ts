@@ -75,7 +75,7 @@ export const pets: typeof english = {
     noMatchTitle: 'Keine Treffer',
     noMatchMessage: 'Versuchen Sie weniger Wörter oder einen Teil der Telefonnummer.',
     backToSearch: 'Zurück zur Suche',
-    addPetFor: 'Tier für {{name}} hinzufügen',
+    addPetFor: 'Tier hinzufügen für {{name}}',
   },
   client: {
     title: 'Kunde',
