@@ -77,6 +77,9 @@ test('reception books, checks in, calls, bills and takes payment by keyboard alo
   await press('More: Momo');
   await press('New bill');
   await typeIn('Description', 'Consultation');
+  // The side tabs ask before they drop what was typed.
+  await use(desk.getByRole('tab', { name: 'Patients' }));
+  await press('Keep editing');
   await typeIn('Net unit price', '20');
   await press('Save draft');
   await press('Send bill');

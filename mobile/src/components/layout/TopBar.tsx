@@ -1,15 +1,19 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { measure, space } from '@/constants';
 
 import { type Action, IconButton, Mark, PillButton, Text } from '../common';
+import { useFontScale } from '../common/fontScale';
 import { useColumnStyle } from './pageWidth';
 
 /** The bar stays on screen, so it leaves large text's room to the page. */
 const BAR_TEXT = { maxFontSizeMultiplier: 1.3 };
+
+/** In a narrower window a tab's action shrinks to its icon, so that the title stays whole. */
+const TITLE_AND_PILL = 370;
 
 /** A page opened from a link has nothing behind it, and goes to `fallback`. */
 export function goBack(fallback: Href = '/'): void {
@@ -19,13 +23,20 @@ export function goBack(fallback: Href = '/'): void {
 
 export function TabTopBar({ title, action }: { title: string; action?: Action }): ReactElement {
   const { t } = useTranslation();
+  const tight = useWindowDimensions().width / useFontScale() < TITLE_AND_PILL;
+  const icon = tight ? action?.icon : undefined;
   return (
     <View style={[styles.bar, styles.tabBar, useColumnStyle()]}>
       <Mark />
       <Text {...BAR_TEXT} variant="pageTitle" heading={1} numberOfLines={1} style={styles.tabTitle}>
         {title}
       </Text>
-      {action && <PillButton {...BAR_TEXT} {...action} />}
+      {action &&
+        (icon ? (
+          <IconButton {...action} icon={icon} color="deepBlue" />
+        ) : (
+          <PillButton {...BAR_TEXT} {...action} />
+        ))}
       <IconButton
         icon="settings-outline"
         label={t('common.settings')}

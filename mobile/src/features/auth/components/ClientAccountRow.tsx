@@ -33,7 +33,7 @@ export function ClientAccountRow({ clientId }: { clientId: string }): ReactEleme
           tone="good"
           title={t('auth.client.usesApp')}
           subtitle={account.email ?? undefined}
-          control={
+          trailing={
             <PillButton
               outlined
               label={t('auth.client.detach')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton, type Status, StatusPill } from '@/components/common';
+import { useFontScale } from '@/components/common/fontScale';
 import { Inline } from '@/components/layout';
 import { space } from '@/constants';
 import { useNow } from '@/hooks';
@@ -28,6 +29,7 @@ interface CallReceiptProps {
 export function CallReceipt({ visit, children }: CallReceiptProps): ReactElement {
   const { t } = useTranslation();
   const receipt = callReceipt(visit, useNow(1000));
+  const usualText = useFontScale() <= 1;
   const phone = ['not_reached', 'no_app'].includes(receipt) && visit.ownerPhone;
   return (
     <Inline gap="xs" aria-live="polite">
@@ -37,7 +39,7 @@ export function CallReceipt({ visit, children }: CallReceiptProps): ReactElement
         <StatusPill label={t('checkin.receipts.mailed')} tone="neutral" icon="mail" />
       )}
       {phone ? (
-        <View style={styles.phone}>
+        <View style={[styles.phone, usualText && styles.level]}>
           <PillButton
             outlined
             icon="call-outline"
@@ -52,6 +54,7 @@ export function CallReceipt({ visit, children }: CallReceiptProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  phone: { maxWidth: '100%' },
   // Only its touch target is taller than the pills beside it.
-  phone: { marginVertical: -space.sm, maxWidth: '100%' },
+  level: { marginVertical: -space.sm },
 });
