@@ -71,6 +71,9 @@ test('a new owner joins, books, checks in and answers the call by keyboard alone
   await expect(button(page, 'Keep editing')).toBeFocused();
   await keyboard.press('Escape');
   await expect(button(page, 'Back')).toBeFocused();
+  await page.goBack();
+  await tabTo(button(page, 'Keep editing'), 'Enter');
+  await expect(page).toHaveURL('/pet/new');
   await tabTo(field(page, 'Name'), 'Enter');
   await expect(page).not.toHaveURL('/pet/new');
 

@@ -60,7 +60,7 @@ test('Acceptance check 10: offline, a viewed X-ray shows with its stamp and book
   await goOffline(page);
   await page.reload();
   await expect(xray).toHaveJSProperty('naturalWidth', 600);
-  await expect(seen(page, /Last updated Today, 09:\d\d/)).toBeVisible();
+  await expect(seen(page, /Last updated: Today, 09:\d\d/)).toBeVisible();
   const { width } = (await xray.boundingBox())!;
   await button(page, 'Zoom in').click();
   await expect.poll(async () => (await xray.boundingBox())!.width).toBeCloseTo(width * 1.5, 0);

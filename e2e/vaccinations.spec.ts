@@ -145,7 +145,7 @@ test('a certificate that was never opened is there offline 60 days later, Expire
   await expect(page).toHaveURL(new RegExp(`/pet/${pet.id}`));
   await expect(seen(page, 'Status on 12 Mar 2027')).toBeVisible();
   await expect(seen(page, /^Expired$/)).toBeVisible();
-  await expect(seen(page, /Last updated .*11 Jan/)).toBeVisible();
+  await expect(seen(page, /Last updated: .*11 Jan/)).toBeVisible();
   await button(page, 'Share PDF').click();
   const { sheets } = await printedSheets(page);
   expect(sheets[0].text).toContain('Expired');

@@ -4,7 +4,7 @@ import { getCertificate } from '@vetpractice/contract/vaccinations';
 
 import { dayCode } from '../../server/test/fixtures/checkin';
 import { newEmail } from '../../server/test/world';
-import { button, field, seen } from '../support';
+import { button, expect, field, seen } from '../support';
 import type { Scene } from './scene';
 import type { Stop } from './tour';
 
@@ -27,7 +27,9 @@ const inTurn =
     for (const steps of all) await steps(page, t);
   };
 const opens = (key: string) =>
-  inTurn(press(key), (page) => page.getByRole('dialog').getByRole('heading').click());
+  inTurn(press(key), (page) =>
+    expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport(),
+  );
 const pickFirst = (page: Page) => page.getByRole('radio').first().click();
 
 const stopsOf = (as: Stop['as'], rows: [string, string, ...Steps[]][]): Stop[] =>
@@ -90,6 +92,7 @@ async function regular({ practice, owner, pets, visits, records, bills, article 
     ['book-reason', book],
     ['book-time', book, pickFirst, shows('booking.time.earliest')],
     ['book-confirm', book, pickFirst, press('booking.time.earliest'), shows('booking.ask.confirm')],
+    ['book-move', `/book?moveId=${visits.later.id}`],
     ['appointment-today', `/appointment/${visits.today.id}`],
     ['appointment-cancel', `/appointment/${visits.later.id}`, opens('booking.cancel.action')],
     ['sign-history', `${sign}?first=${history(visits.today)}`, press('documents.submit')],
@@ -136,7 +139,13 @@ async function inTheQueue({ practice: { manager }, newOwner, waitingVisit }: Sce
     ['waiting-home', '/'],
     ['waiting', '/waiting'],
     ['called', '/waiting', call],
-    ['called-too-soon', '/waiting', undo, shows('checkin.call.takenBack')],
+    [
+      'called-too-soon',
+      '/waiting',
+      shows('checkin.call.onMyWay'),
+      undo,
+      shows('checkin.call.takenBack'),
+    ],
   ]);
 }
 

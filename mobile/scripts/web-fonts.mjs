@@ -79,9 +79,11 @@ async function iconFace(source) {
 
 const { fonts, android } = await readJson('scripts/fonts.json');
 const faces = [...(await textFaces(android.fonts[0])), await iconFace(fonts[0])];
-// A text field's frame shows its focus.
+// A text field's frame shows its focus, and a heading or backdrop that holds it is no control.
 const focusRing =
-  ':focus-visible:not(input:not([role=switch]),textarea){outline:2px solid #3F5FC9;outline-offset:-2px}';
+  ':focus-visible:not(input:not([role=switch]),textarea){outline:2px solid #3F5FC9;outline-offset:-2px;' +
+  'box-shadow:inset 0 0 0 4px #fff}' +
+  '[tabindex="-1"]:focus-visible{outline:none!important;box-shadow:none!important}';
 const page = path.join(exportDir, 'index.html');
 const html = await readFile(page, 'utf8');
 await writeFile(

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   disc: { backgroundColor: palette.glaze, borderRadius: corner.round, position: 'absolute' },
   upperDisc: { height: 170, right: -48, top: -72, width: 170 },
   lowerDisc: { bottom: -58, height: 110, right: 64, width: 110 },
-  words: { flexBasis: 150, flexGrow: 1 },
+  words: { flexBasis: 144, flexGrow: 1 },
   below: { flexBasis: '100%' },
   status: { marginTop: space.sm },
 });

@@ -42,7 +42,7 @@ export function Row({
       <Frame {...(onPress && { onPress, disabled })} style={[styles.row, styles.face]}>
         {roomy && (leading ?? (icon && <IconDisc name={icon} tone={tone} />))}
         <View style={styles.content}>
-          <View style={styles.words}>
+          <View style={[styles.words, !roomy && styles.wholeLine]}>
             <Text variant="rowTitle">{title}</Text>
             {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
           </View>
@@ -102,7 +102,15 @@ export function RowGroup({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
-  face: { flex: 1, minHeight: measure.target, paddingVertical: space.md },
+  // Reaches past its content, so that the focus ring stands clear of it.
+  face: {
+    borderRadius: corner.field,
+    flex: 1,
+    marginHorizontal: -space.sm,
+    minHeight: measure.target,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+  },
   content: {
     alignItems: 'center',
     columnGap: space.sm,
@@ -111,6 +119,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
   },
   words: { flexBasis: 110, flexGrow: 1, flexShrink: 1 },
+  wholeLine: { flexBasis: '100%' },
   trailing: { maxWidth: '100%' },
   detail: {
     alignContent: 'center',

@@ -67,7 +67,7 @@ export function usePageFocus(page: RefObject<View | null>): void {
         const focused = document.activeElement as HTMLElement | null;
         if (focused?.offsetParent) return;
         const heading = area.querySelector('h1');
-        if (heading) Object.assign(heading, { tabIndex: -1 }).style.outline = 'none';
+        if (heading) heading.tabIndex = -1;
         const target = lastFocused.current?.offsetParent ? lastFocused.current : heading;
         target?.focus({ preventScroll: true });
       });

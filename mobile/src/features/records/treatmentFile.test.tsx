@@ -80,7 +80,7 @@ test('Acceptance check 10: offline, a viewed X-ray shows with its stamp and book
   await restartApp(`/record/${record.id}`);
   const { uri } = (await screen.findByLabelText('Left hip')).props.source;
   expect(disk.get(uri).equals(ONE_PIXEL_PNG)).toBe(true);
-  expect(screen.getByText(/^Last updated /)).toBeVisible();
+  expect(screen.getByText(/^Last updated: /)).toBeVisible();
 
   await restartApp('/appointments');
   expect(await screen.findAllByRole('button', { name: /^Book/, disabled: true })).not.toEqual([]);

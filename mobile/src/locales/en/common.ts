@@ -22,7 +22,7 @@ export const common = {
   showMore: 'Show more',
   step: 'Step {{step}} of {{steps}}',
   yes: 'Yes',
-  lastUpdated: 'Last updated {{when}}',
+  lastUpdated: 'Last updated: {{when}}',
   failedTitle: 'That did not load',
   offlineTitle: 'Not on this device yet',
   offlineMessage: 'Connect to the internet to see this.',

@@ -82,6 +82,8 @@ export function CalledView({
   return (
     <Takeover label={t(called ? 'checkin.call.title' : 'checkin.call.keepWaiting')}>
       <View
+        // Takes the first focus, so that a key meant for the page behind answers nothing.
+        tabIndex={-1}
         style={[
           styles.screen,
           called ? styles.called : styles.takenBack,
