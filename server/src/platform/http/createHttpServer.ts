@@ -86,7 +86,11 @@ export async function createHttpServer(parts: HttpParts): Promise<FastifyInstanc
     done();
   });
   app.addHook('onRequest', setSecurityHeaders);
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, {
+    options: { maxPayload: 1024 },
+    // A broken frame is the sender's fault, and no reason to fill the log.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
