@@ -84,8 +84,7 @@ export const phoneSchema = requiredText(40).refine(
   because('invalid_phone', 'Enter a phone number in digits'),
 );
 
-export const LANGUAGES = ['en', 'de'] as const;
-export const languageSchema = z.enum(LANGUAGES);
+export const languageSchema = z.enum(['en', 'de']);
 export type Language = z.infer<typeof languageSchema>;
 
 /** Drops the spaces, dots and hyphens that people put into codes and numbers. */
