@@ -57,7 +57,7 @@ test.runIf(TEST_POSTGRES)(
     for (const mode of ['fast', 'immediate'] as const) {
       await writes.progress();
       await postgres.halt(mode);
-      expect(await health()).toBeGreaterThanOrEqual(500);
+      expect(await health()).toBe(503);
       await postgres.startAgain();
       await writes.progress();
       expect(await health()).toBe(200);

@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import type { LiveHub } from '../live/hub';
+import { Refusal } from '../refusal';
 import { MAX_JSON_BYTES, replyWithError } from './errorReplies';
 import { registerRoute } from './registerRoute';
 import type { Authenticate } from './route';
@@ -47,7 +48,9 @@ async function registerApi(api: FastifyInstance, parts: HttpParts): Promise<void
     done();
   });
   api.get('/health', { schema: { summary: 'Answers 200 when ready' } }, async () => {
-    await context.db.execute(sql`select 1`);
+    await context.db.execute(sql`select 1`).catch(() => {
+      throw new Refusal(503, 'not_ready', 'The database does not answer');
+    });
     return { status: 'ready' };
   });
   api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
