@@ -9,10 +9,12 @@ import { and, asc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 
 import { practiceFor } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
-import { keyset } from '../../platform/database/paging';
-import { searchFor } from '../pets/search';
+import { keyset, type Keyset } from '../../platform/database/paging';
+import { clients } from '../auth/tables';
+import { searchFor, type Search } from '../pets/search';
+import { searchList } from '../pets/searchList';
 import { todayAt } from '../practice/readPractice';
-import { ownSentInvoices, selectInvoices } from './findInvoice';
+import { ownSentInvoices, selectInvoices, type StoredInvoice } from './findInvoice';
 import { invoiceNumber } from './numbering';
 import { invoices } from './tables';
 
@@ -34,11 +36,28 @@ async function inGroup(
   return and(unpaid, or(...(await Promise.all(atEach))));
 }
 
-function matching(typed: string): SQL | undefined {
+function numberIn(typed = ''): string | undefined {
   const [, year, count] = /^(2\d{3})\W+(\d{1,9})$/.exec(typed) ?? [];
-  if (year && count) return eq(invoices.number, invoiceNumber(year, Number(count)));
-  const { candidates, clientMatches } = searchFor(typed);
-  return and(candidates, clientMatches);
+  return year && count ? invoiceNumber(year, Number(count)) : undefined;
+}
+
+function clientIsFound({ clientMatches }: Search): SQL {
+  return sql`(select ${clientMatches} from ${clients} where ${eq(clients.id, invoices.clientId)})`;
+}
+
+/** The page is cut from the bills alone, so that only its rows are joined. */
+function selectPage(
+  context: CallerContext,
+  where: SQL | undefined,
+  paging: Keyset,
+): Promise<StoredInvoice[]> {
+  const ids = context.db
+    .select({ id: invoices.id })
+    .from(invoices)
+    .where(where)
+    .orderBy(...paging.order)
+    .limit(paging.limit);
+  return selectInvoices(context, inArray(invoices.id, ids), paging);
 }
 
 export async function pageOfInvoices(
@@ -54,14 +73,24 @@ export async function pageOfInvoices(
       : undefined;
   const practiceIds = practiceId ? [practiceId] : caller.links.map((link) => link.practiceId);
   const paging = keyset(query, 'desc', [invoices.listedAt, invoices.id]);
-  const where = and(
+  const number = numberIn(query.q);
+  const search = query.q && !number ? searchFor(query.q) : undefined;
+  const scope = and(
     practiceId ? eq(invoices.practiceId, practiceId) : undefined,
     asStaff ? undefined : ownSentInvoices(context),
     query.group && (await inGroup(context, query.group, practiceIds)),
-    query.q ? matching(query.q) : undefined,
-    paging.after,
+    number ? eq(invoices.number, number) : undefined,
   );
-  return paging.page(await selectInvoices(context, where, paging), (row) => [row.listedAt, row.id]);
+  const rows = await searchList(context, search, {
+    clientId: invoices.clientId,
+    key: invoices.listedAt,
+    direction: 'desc',
+    paging,
+    scope,
+    matches: search && clientIsFound(search),
+    select: (where) => selectPage(context, where, paging),
+  });
+  return paging.page(rows, (row) => [row.listedAt, row.id]);
 }
 
 /** For Home: the caller's own bills that wait to be paid, the most pressing first. */

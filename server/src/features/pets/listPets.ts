@@ -8,6 +8,7 @@ import { keyset } from '../../platform/database/paging';
 import { clients } from '../auth/tables';
 import { petColumns } from './findPet';
 import { searchFor } from './search';
+import { searchList } from './searchList';
 import { pets } from './tables';
 
 type Query = EndpointInput<typeof endpoint>['query'];
@@ -36,11 +37,20 @@ export async function petsWhere(
 }
 
 export async function listPets(context: CallerContext, query: Query): Promise<Page<Pet>> {
-  const { after, limit, page } = keyset(query, 'asc', [pets.name, pets.id]);
-  const { candidates, petMatches } = searchFor(query.q);
-  const scope = scopeOf(context.caller, query);
-  const condition = and(scope, isNull(pets.deletedAt), candidates, petMatches, after);
-  return page(await petsWhere(context, condition, limit), (pet) => [pet.name, pet.id]);
+  const paging = keyset(query, 'asc', [pets.name, pets.id]);
+  const scope = and(scopeOf(context.caller, query), isNull(pets.deletedAt));
+  const search = query.q ? searchFor(query.q) : undefined;
+  const select = (where: SQL | undefined): Promise<Pet[]> =>
+    petsWhere(context, and(where, search?.petMatches), paging.limit);
+  const rows = await searchList(context, search, {
+    clientId: pets.clientId,
+    key: pets.name,
+    direction: 'asc',
+    paging,
+    scope,
+    select,
+  });
+  return paging.page(rows, (pet) => [pet.name, pet.id]);
 }
 
 export async function ownPets(context: CallerContext): Promise<Pet[]> {

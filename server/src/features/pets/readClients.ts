@@ -10,6 +10,7 @@ import { ownerIdColumn } from '../auth/clients';
 import { clients, users } from '../auth/tables';
 import { petsWhere } from './listPets';
 import { searchFor } from './search';
+import { searchList } from './searchList';
 import { pets } from './tables';
 
 const clientColumns = {
@@ -34,19 +35,28 @@ export async function listClients(
   query: EndpointInput<typeof endpoint>['query'],
 ): Promise<Page<Client>> {
   const practiceId = practiceFor(context.caller, 'staff', query.practiceId);
-  const { after, order, limit, page } = keyset(query, 'asc', [clients.sortName, clients.id]);
-  const { candidates, clientMatches, petMatches } = searchFor(query.q);
-  const rows = await context.db
-    .select(clientColumns)
-    .from(clients)
-    .leftJoin(users, eq(users.id, clients.userId))
-    .where(and(eq(clients.practiceId, practiceId), candidates, clientMatches, after))
-    .orderBy(...order)
-    .limit(limit);
-  const { items, next } = page(rows, (row) => [row.sortName, row.id]);
+  const paging = keyset(query, 'asc', [clients.sortName, clients.id]);
+  const search = query.q ? searchFor(query.q) : undefined;
+  const rows = await searchList(context, search, {
+    clientId: clients.id,
+    key: clients.sortName,
+    direction: 'asc',
+    paging,
+    scope: eq(clients.practiceId, practiceId),
+    matches: search?.clientMatches,
+    select: (where) =>
+      context.db
+        .select(clientColumns)
+        .from(clients)
+        .leftJoin(users, eq(users.id, clients.userId))
+        .where(where)
+        .orderBy(...paging.order)
+        .limit(paging.limit),
+  });
+  const { items, next } = paging.page(rows, (row) => [row.sortName, row.id]);
 
   const ids = items.map((client) => client.id);
-  const theirs = and(inArray(pets.clientId, ids), isNull(pets.deletedAt), petMatches);
+  const theirs = and(inArray(pets.clientId, ids), isNull(pets.deletedAt), search?.petMatches);
   const found = await petsWhere(context, theirs);
   return {
     items: items.map((client) => ({

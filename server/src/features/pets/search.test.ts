@@ -1,8 +1,11 @@
+import { listInvoices } from '@vetpractice/contract/billing';
 import { createClient, createPet, listClients, listPets } from '@vetpractice/contract/pets';
+import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 
 import { openWorld } from '../../../test/localWorld';
 import type { Person } from '../../../test/world';
+import { FEW_CLIENTS } from './searchList';
 
 const world = await openWorld();
 let desk: Person;
@@ -85,4 +88,44 @@ test.each([listPets, listClients])('$path pages without a gap or a repeat', asyn
   } while (cursor);
   expect(ids).toHaveLength(4);
   expect(ids).toEqual(whole.items.map(({ id }) => id));
+});
+
+test('a term that finds hundreds gives them all in order, wherever in the list they are', async () => {
+  const { id, manager } = await world.practice();
+  const count = 4 * FEW_CLIENTS;
+  // Every other client is a Koch. The last third are called Zoe, and every third has a Luna.
+  await world.context.db.execute(sql`
+    with numbered as (
+      select n, gen_random_uuid() as id, to_char(n, 'FM0000') as rank, now() - n * interval '1 hour' as at
+      from generate_series(1, ${count}::int) n),
+    owners as (
+      insert into clients (id, practice_id, name, created_at)
+      select id, ${id}::uuid, case when n > ${(count * 2) / 3}::int then 'Zoe ' else 'Anna ' end
+        || rank || case n % 2 when 0 then ' Koch' else ' Wolf' end, at
+      from numbered),
+    bills as (
+      insert into invoices (practice_id, client_id, state, lines, total_cents, service_on, due_at, listed_at)
+      select ${id}::uuid, id, 'draft', '[]', 1, at, at, at from numbered)
+    insert into pets (practice_id, client_id, name, species, created_at)
+    select ${id}::uuid, id, 'P' || rank || case n % 3 when 0 then ' Luna' else '' end, 'cat', at
+    from numbered`);
+  const numbers = Array.from({ length: count }, (_, index) => index + 1);
+  const finds = {
+    koch: (n) => n % 2 === 0,
+    lu: (n) => n % 3 === 0,
+    zoe: (n) => n > (count * 2) / 3,
+    'luna koch': (n) => n % 6 === 0,
+  };
+  for (const list of [listClients, listPets, listInvoices]) {
+    for (const [q, isFound] of Object.entries(finds)) {
+      const first = await manager.call(list, { query: { q, limit: 5 } });
+      const second = await manager.call(list, { query: { q, limit: 5, cursor: first.next } });
+      const rest = await manager.call(list, { query: { q, limit: 500, cursor: second.next } });
+      const names = [first, second, rest].flatMap(({ items }) =>
+        items.map((item) => item.name ?? item.recipient.name),
+      );
+      const found = names.map((name) => Number(/\d+/.exec(name)![0]));
+      expect(found, `${list.path} ${q}`).toEqual(numbers.filter(isFound).slice(0, 510));
+    }
+  }
 });

@@ -1,5 +1,4 @@
-import { and, eq, exists, inArray, isNull, or, sql, type AnyColumn, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { and, eq, isNull, or, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 
 import { searchable } from '../../platform/database/searchable';
 import { clients } from '../auth/tables';
@@ -33,36 +32,38 @@ function contains(text: AnyColumn, term: string): SQL {
 const inClient = (term: string): SQL => contains(clients.searchText, term);
 const inPet = (term: string): SQL => contains(pets.searchText, term);
 
-/** Conditions for a search. Each term must be found in the pet or in its owner. */
-interface Search {
-  /** Narrows a query over `clients` through the indexes, by the longest term. */
-  candidates?: SQL;
+/** Each term must be found in the pet or in its owner. */
+export interface Search {
+  /** A query for the `id` of each client who is found, through the indexes. Ids can repeat. */
+  clientIds: SQL;
   /** For a query that joins `pets` and `clients`. */
-  petMatches?: SQL;
-  clientMatches?: SQL;
+  petMatches: SQL;
+  /** For a query of `clients`. */
+  clientMatches: SQL;
 }
 
-export function searchFor(typed: string | undefined): Search {
-  if (!typed) return {};
-  const terms = termsOf(typed);
-  const [longest] = terms;
-  if (!longest) return { candidates: sql`false` };
+/** As a subquery, a condition is checked row by row and has no say in the plan. */
+function rowByRow(condition: SQL | undefined): SQL {
+  return sql`(select ${condition})`;
+}
 
-  const query = new QueryBuilder({ casing: 'snake_case' });
-  const byOwner = query.select({ id: clients.id }).from(clients).where(inClient(longest));
-  const byPet = query
-    .select({ id: pets.clientId })
-    .from(pets)
-    .where(and(inPet(longest), isNull(pets.deletedAt)));
-  const petMatches = and(...terms.map((term) => or(inClient(term), inPet(term))));
-  const matchingPet = query
-    .select({ id: pets.id })
-    .from(pets)
-    .where(and(eq(pets.clientId, clients.id), isNull(pets.deletedAt), petMatches));
+export function searchFor(typed: string): Search {
+  const terms = termsOf(typed);
+  const all = (has: (term: string) => SQL | undefined): SQL => and(...terms.map(has)) ?? sql`false`;
+  const some = (has: (term: string) => SQL): SQL | undefined => or(...terms.map(has));
+  const inEither = all((term) => or(inClient(term), inPet(term)));
+  const isTheirs = and(eq(pets.clientId, clients.id), isNull(pets.deletedAt));
+
+  const byOwner = sql`select ${clients.id} from ${clients} where ${all(inClient)}`;
+  const byPet = sql`select ${pets.clientId} from ${pets}
+    where ${and(all(inPet), isNull(pets.deletedAt))}`;
+  const byBoth = sql`select ${clients.id} from ${clients} join ${pets} on ${isTheirs}
+    where ${and(some(inClient), some(inPet), inEither)}`;
+  const ways = terms.length > 1 ? [byOwner, byPet, byBoth] : [byOwner, byPet];
+  const petIsFound = sql`exists (select from ${pets} where ${and(isTheirs, rowByRow(inEither))})`;
   return {
-    candidates: inArray(clients.id, byOwner.unionAll(byPet)),
-    petMatches,
-    clientMatches:
-      terms.length > 1 ? or(and(...terms.map(inClient)), exists(matchingPet)) : undefined,
+    clientIds: sql.join(ways, sql` union all `),
+    petMatches: rowByRow(inEither),
+    clientMatches: rowByRow(or(all(inClient), petIsFound)),
   };
 }
