@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { mailJob } from '../../platform/mail/mail';
-import { enqueue, type Job } from '../../platform/outbox/jobs';
+import { enqueueAll, type Job } from '../../platform/outbox/jobs';
 import { mailboxOf } from '../auth/clients';
 import { pets } from '../pets/tables';
 import { practices } from '../practice/tables';
@@ -95,12 +95,14 @@ export const appointmentMailJob: Job<Notice> = {
   },
 };
 
-/** Queues the mail that a move calls for, if any. */
-export async function mailOwner(
+/** Queues the mails that a move calls for, if any. */
+export async function mailOwners(
   context: Context,
-  { id, start }: { id: string; start: Instant },
+  visits: { id: string; start: Instant }[],
   move: Move,
 ): Promise<void> {
   const news = NEWS_OF[move];
-  if (news) await enqueue(context, appointmentMailJob, { appointmentId: id, news, start });
+  if (!news) return;
+  const notices = visits.map(({ id, start }) => ({ appointmentId: id, news, start }));
+  await enqueueAll(context, appointmentMailJob, notices);
 }

@@ -3,7 +3,8 @@ import type { Instant } from '@vetpractice/contract/time';
 import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
 
 import { transact, type Context } from '../../platform/context';
-import { writeMove } from './makeMove';
+import { isAnyOf } from '../../platform/database/isAnyOf';
+import { followMoves } from './makeMove';
 import { lockSlots } from './places';
 import { appointments } from './tables';
 
@@ -37,7 +38,13 @@ export function cancelAll(
       context,
       rows.flatMap((row) => row.slotId ?? []),
     );
-    for (const row of rows) await writeMove(context, row, 'cancel', userId, { stateReason });
+    const ids = rows.map((row) => row.id);
+    const cancelled = await context.db
+      .update(appointments)
+      .set({ state: 'cancelled', stateChangedAt: context.clock.now(), stateReason })
+      .where(isAnyOf(appointments.id, ids))
+      .returning();
+    await followMoves(context, cancelled, 'cancel', userId);
     return rows.length;
   });
 }

@@ -15,14 +15,15 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { isStaffOf, visibleTo } from '../../platform/caller';
 import { transact, type CallerContext, type Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { onlyRow } from '../../platform/database/results';
 import { ownerAndStaff, publishChange, type Topic } from '../../platform/live/publish';
 import { conflict, firstOrNotFound, forbidden } from '../../platform/refusal';
 import { removePendingDocuments } from '../documents/visitDocuments';
 import { toPractice } from '../practice/readPractice';
 import { practices } from '../practice/tables';
-import { mailOwner } from './appointmentMail';
-import { freePlace } from './places';
+import { mailOwners } from './appointmentMail';
+import { changePlaces } from './places';
 import { isWaiting } from './queue';
 import { findAppointment } from './readAppointments';
 import { appointmentMoves, appointments } from './tables';
@@ -82,61 +83,55 @@ export async function publishQueueChange(context: Context, practiceId: string): 
   await publishChange(context, topics, 'appointment');
 }
 
-/** Adds to the record of who did what; `row` is the appointment after the move. */
-export async function recordMove(
-  { db, clock }: Context,
-  row: AppointmentRow,
-  move: Move | 'book',
-  userId: string | null,
-): Promise<void> {
-  const position = sql`(select count(*) from ${appointmentMoves} where appointment_id = ${row.id})`;
-  const { id: appointmentId, state, start } = row;
-  await db
-    .insert(appointmentMoves)
-    .values({ appointmentId, position, move, state, start, userId, at: clock.now() });
-}
-
-/** Writes an allowed move on a locked row, with all that follows from it. */
-export async function writeMove(
+/** Records who made a move on these appointments, and does all else that follows from it. */
+export async function followMoves(
   context: Context,
-  before: AppointmentRow,
+  moved: AppointmentRow[],
   move: Move,
   userId: string | null,
-  changes: AppointmentChanges = {},
-): Promise<AppointmentRow> {
+): Promise<void> {
   const { db, clock } = context;
-  const state = MOVES[move].to ?? before.state;
-  const stateChangedAt = state === before.state ? before.stateChangedAt : clock.now();
-  const row = onlyRow(
-    await db
-      .update(appointments)
-      .set({ ...changes, state, stateChangedAt })
-      .where(eq(appointments.id, before.id))
-      .returning(),
-  );
-  await recordMove(context, row, move, userId);
+  const ids = moved.map(({ id }) => id);
+  if (ids.length === 0) return;
+  await db.execute(sql`
+    insert into ${appointmentMoves} (appointment_id, position, move, state, start, user_id, at)
+    select id, (select count(*) from ${appointmentMoves} where appointment_id = ${appointments.id}),
+      ${move}::text, state, start, ${userId}::uuid, ${clock.now()}::timestamptz
+    from ${appointments} where ${isAnyOf(appointments.id, ids)}`);
   // No move starts from a released state, so this happens once.
-  if (isOneOf(state, RELEASED_STATES)) {
-    if (row.slotId) await freePlace(context, row.slotId);
-    await removePendingDocuments(context, row.id);
+  if (moved.every(({ state }) => isOneOf(state, RELEASED_STATES))) {
+    await changePlaces(context, { freed: moved.flatMap(({ slotId }) => slotId ?? []) });
+    await removePendingDocuments(context, ids);
   }
-  await mailOwner(context, row, move);
-  await publishChange(context, ownerAndStaff(row), 'appointment', row.id);
-  if ([before.state, state].includes('checked_in')) {
-    await publishQueueChange(context, row.practiceId);
-  }
-  return row;
+  await mailOwners(context, moved, move);
+  // Several go out as one change with no id, since an owner must not learn the others'.
+  const topics = [...new Set(moved.flatMap(ownerAndStaff))];
+  await publishChange(context, topics, 'appointment', ids.length === 1 ? ids[0] : undefined);
 }
 
 /** Inside `withLockedAppointment`: checks the move and makes it as the caller. */
-export function applyMove(
+export async function applyMove(
   context: CallerContext,
   locked: LockedAppointment,
   move: Move,
   changes?: AppointmentChanges,
 ): Promise<AppointmentRow> {
   checkMove(move, locked);
-  return writeMove(context, locked.row, move, context.caller.userId, changes);
+  const { row: before, now } = locked;
+  const state = MOVES[move].to ?? before.state;
+  const stateChangedAt = state === before.state ? before.stateChangedAt : now;
+  const row = onlyRow(
+    await context.db
+      .update(appointments)
+      .set({ ...changes, state, stateChangedAt })
+      .where(eq(appointments.id, before.id))
+      .returning(),
+  );
+  await followMoves(context, [row], move, context.caller.userId);
+  if ([before.state, state].includes('checked_in')) {
+    await publishQueueChange(context, row.practiceId);
+  }
+  return row;
 }
 
 /** A move that needs no conditions beyond the table's. */

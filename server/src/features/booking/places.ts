@@ -1,9 +1,9 @@
 import type { Actor, SlotRefusal } from '@vetpractice/contract/booking';
 import type { Instant } from '@vetpractice/contract/time';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
-import { onlyRow } from '../../platform/database/results';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { publishChange } from '../../platform/live/publish';
 import { enqueue } from '../../platform/outbox/jobs';
 import { Refusal } from '../../platform/refusal';
@@ -41,25 +41,28 @@ export function lockSlots({ db }: Context, ids: string[]): Promise<SlotRow[]> {
   return db
     .select()
     .from(slots)
-    .where(inArray(slots.id, ids))
+    .where(isAnyOf(slots.id, ids))
     .orderBy(slots.id)
     .for('no key update');
 }
 
-async function addToBooked({ db }: Context, id: string, change: 1 | -1): Promise<SlotRow> {
-  const booked = sql`${slots.booked} + ${change}`;
-  return onlyRow(await db.update(slots).set({ booked }).where(eq(slots.id, id)).returning());
-}
-
-/** For a locked slot that has a free place. */
-export async function takePlace(context: Context, slotId: string): Promise<void> {
-  const { practiceId } = await addToBooked(context, slotId, 1);
-  await publishChange(context, [`practice:${practiceId}`], 'slot');
-}
-
-export async function freePlace(context: Context, slotId: string): Promise<void> {
-  const { practiceId, withdrawn } = await addToBooked(context, slotId, -1);
-  // The booking may have been keeping slots of the present hours off the calendar.
-  if (withdrawn) await enqueue(context, publishSlotsJob, { practiceId });
-  await publishChange(context, [`practice:${practiceId}`], 'slot');
+/** Takes a slot's id once for each place. Lock the slots first, unless one place is only freed. */
+export async function changePlaces(
+  context: Context,
+  { taken = [], freed }: { taken?: string[]; freed: string[] },
+): Promise<void> {
+  const timesIn = (ids: string[]): SQL =>
+    sql`cardinality(array_positions(${sql.param(ids)}::uuid[], ${slots.id}))`;
+  const changed = await context.db
+    .update(slots)
+    .set({ booked: sql`${slots.booked} + ${timesIn(taken)} - ${timesIn(freed)}` })
+    .where(isAnyOf(slots.id, [...taken, ...freed]))
+    .returning();
+  for (const practiceId of new Set(changed.map((slot) => slot.practiceId))) {
+    // A booking may have been keeping slots of the present hours off the calendar.
+    if (changed.some((slot) => slot.withdrawn && slot.practiceId === practiceId)) {
+      await enqueue(context, publishSlotsJob, { practiceId });
+    }
+    await publishChange(context, [`practice:${practiceId}`], 'slot');
+  }
 }

@@ -5,7 +5,7 @@ import type { CallerContext } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
 import { findPet } from '../pets/findPet';
 import { applyMove, checkMove, withLockedAppointment } from './makeMove';
-import { freePlace, holdsPlace, lockSlots, refuseSlot, slotRefusal, takePlace } from './places';
+import { changePlaces, holdsPlace, lockSlots, refuseSlot, slotRefusal } from './places';
 import { refuseUnbookable } from './refuseUnbookable';
 import { appointments } from './tables';
 
@@ -30,8 +30,7 @@ export function reschedule(outer: CallerContext, id: string, slotId: string): Pr
     const refusal = slotRefusal(slot, actor, now);
     if (refusal) throw refuseSlot(refusal);
 
-    await takePlace(context, slotId);
-    if (row.slotId) await freePlace(context, row.slotId);
+    await changePlaces(context, { taken: [slotId], freed: row.slotId ? [row.slotId] : [] });
     const { start, durationMin } = slot;
     await applyMove(context, locked, 'reschedule', { slotId, start, durationMin });
   });

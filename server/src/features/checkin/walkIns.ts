@@ -7,9 +7,8 @@ import { and, eq } from 'drizzle-orm';
 import { practiceFor } from '../../platform/caller';
 import { type CallerContext, transact } from '../../platform/context';
 import { onlyRow } from '../../platform/database/results';
-import { ownerAndStaff, publishChange } from '../../platform/live/publish';
 import { conflict } from '../../platform/refusal';
-import { publishQueueChange, recordMove } from '../booking/makeMove';
+import { followMoves, publishQueueChange } from '../booking/makeMove';
 import { inProgress } from '../booking/queue';
 import { findAppointment } from '../booking/readAppointments';
 import { appointments } from '../booking/tables';
@@ -52,8 +51,7 @@ async function joinQueue(
       })
       .returning(),
   );
-  await recordMove(context, row, 'check_in', context.caller.userId);
-  await publishChange(context, ownerAndStaff(row), 'appointment', row.id);
+  await followMoves(context, [row], 'check_in', context.caller.userId);
   await publishQueueChange(context, practiceId);
   return findAppointment(context, row.id);
 }

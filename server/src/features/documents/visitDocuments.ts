@@ -2,6 +2,7 @@ import type { DocumentRequest } from '@vetpractice/contract/documents';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { firstOrNotFound } from '../../platform/refusal';
 import { documents } from './tables';
 
@@ -45,12 +46,12 @@ export function sendDocuments(source: string): SQL {
     returning *`;
 }
 
-/** For a visit that will not take place. What is signed stays. */
+/** For visits that will not take place. What is signed stays. */
 export async function removePendingDocuments(
   { db }: Context,
-  appointmentId: string,
+  appointmentIds: string[],
 ): Promise<void> {
   await db
     .delete(documents)
-    .where(and(eq(documents.appointmentId, appointmentId), eq(documents.state, 'pending')));
+    .where(and(isAnyOf(documents.appointmentId, appointmentIds), eq(documents.state, 'pending')));
 }

@@ -1,4 +1,5 @@
 import type { Instant } from '@vetpractice/contract/time';
+import { sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { outbox } from './tables';
@@ -19,4 +20,16 @@ export async function enqueue<Payload extends object>(
   runAt: Instant = clock.now(),
 ): Promise<void> {
   await db.insert(outbox).values({ kind: job.kind, payload, runAt });
+}
+
+/** `enqueue` for any number of payloads, in one statement. */
+export async function enqueueAll<Payload extends object>(
+  { db, clock }: Context,
+  job: Job<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  await db.execute(sql`
+    insert into ${outbox} (kind, payload, run_at)
+    select ${job.kind}::text, value, ${clock.now()}::timestamptz
+    from jsonb_array_elements(${JSON.stringify(payloads)}::text::jsonb)`);
 }
