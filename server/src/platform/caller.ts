@@ -39,7 +39,11 @@ export function visibleTo(
   caller: Caller,
   table: { clientId: AnyColumn; practiceId: AnyColumn },
 ): SQL {
-  const own = inArray(table.clientId, caller.clientIds);
+  // Left in, staff's own records would keep the practice's list from being read in index order.
+  const asOwner = caller.links.flatMap(({ role, clientId }) =>
+    role === 'owner' && clientId ? [clientId] : [],
+  );
+  const own = inArray(table.clientId, asOwner);
   return sql`(${own} or ${inArray(table.practiceId, caller.staffPracticeIds)})`;
 }
 

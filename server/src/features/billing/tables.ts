@@ -69,6 +69,9 @@ export const invoices = pgTable(
     index().on(table.practiceId, table.listedAt, table.id),
     index().on(table.practiceId, table.state, table.listedAt, table.id),
     index().on(table.clientId, table.state),
+    index('invoices_unpaid')
+      .on(table.practiceId, table.listedAt, table.id, table.dueAt)
+      .where(sql`state in ('open', 'pending', 'failed')`),
     index('invoices_to_review')
       .on(table.practiceId)
       .where(sql`needs_review`),

@@ -6,7 +6,7 @@ import type {
   listAppointments,
 } from '@vetpractice/contract/booking';
 import { addMs, HOUR_MS, type Instant } from '@vetpractice/contract/time';
-import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, not, sql, type SQL } from 'drizzle-orm';
 
 import { isStaffOf, visibleTo } from '../../platform/caller';
 import type { CallerContext, Context } from '../../platform/context';
@@ -16,15 +16,17 @@ import { users } from '../auth/tables';
 import { documentsOf } from '../documents/visitDocuments';
 import { findPet } from '../pets/findPet';
 import { isPlanned } from './cancelFuture';
-import { inProgress } from './queue';
+import { inProgress, stretchedOverQueue } from './queue';
 import { findAppointment, readAppointments } from './readAppointments';
 import { appointmentMoves, appointments } from './tables';
 
 const HOME_LIMIT = 50;
 
 /** A planned visit stays for an hour after its start, for the owner who is late. */
+const lateLimit = (now: Instant): Instant => addMs(now, -HOUR_MS);
+
 function isUpcoming(now: Instant): SQL {
-  const ahead = and(isPlanned, gt(appointments.start, addMs(now, -HOUR_MS)));
+  const ahead = and(isPlanned, gt(appointments.start, lateLimit(now)));
   return sql`(${ahead} or ${inProgress(now)})`;
 }
 
@@ -47,11 +49,18 @@ export async function readAppointmentList(
   { query }: EndpointInput<typeof listAppointments>,
 ): Promise<Page<Appointment>> {
   const { caller, clock } = context;
-  const upcoming = isUpcoming(clock.now());
+  const now = clock.now();
+  const whose = query.own
+    ? inArray(appointments.clientId, caller.clientIds)
+    : visibleTo(caller, appointments);
+  const upcoming = and(
+    isUpcoming(now),
+    gte(appointments.start, stretchedOverQueue('first', lateLimit(now), whose, now)),
+  );
   const where = and(
-    query.own ? inArray(appointments.clientId, caller.clientIds) : visibleTo(caller, appointments),
+    whose,
     query.petId ? eq(appointments.petId, (await findPet(context, query.petId)).id) : undefined,
-    query.when && (query.when === 'upcoming' ? upcoming : not(upcoming)),
+    query.when && (query.when === 'upcoming' ? upcoming : not(isUpcoming(now))),
   );
   return pageOfAppointments(context, query, query.when === 'upcoming' ? 'asc' : 'desc', where);
 }

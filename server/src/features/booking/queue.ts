@@ -39,3 +39,19 @@ export function queueColumns(
     waitMinutes: overThoseAhead(sql`coalesce(sum(${ahead.durationMin}), 0)`),
   };
 }
+
+/**
+ * `moment`, or the first or last start of a visit in progress where that lies beyond it. A list that
+ * adds those visits needs such a bound, or its walk by start begins with the practice's first day.
+ */
+export function stretchedOverQueue(
+  edge: 'first' | 'last',
+  moment: Instant,
+  scope: SQL,
+  now: Instant,
+): SQL {
+  const [outer, total] = edge === 'first' ? [sql`least`, sql`min`] : [sql`greatest`, sql`max`];
+  // The offset keeps the planner from finding that start by the same walk.
+  return sql`${outer}(${moment}::timestamptz, (select ${total}(start) from (
+    select start from ${appointments} where ${scope} and ${inProgress(now)} offset 0) present))`;
+}

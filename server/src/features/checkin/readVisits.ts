@@ -2,12 +2,12 @@ import type { EndpointInput, Page } from '@vetpractice/contract/api';
 import { type Appointment, RELEASED_STATES } from '@vetpractice/contract/booking';
 import type { listBoard } from '@vetpractice/contract/checkin';
 import { dateAt, spanOfDays } from '@vetpractice/contract/time';
-import { and, eq, gte, inArray, lt, notInArray, or } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lt, notInArray, or } from 'drizzle-orm';
 
 import { practiceFor } from '../../platform/caller';
 import type { CallerContext } from '../../platform/context';
 import { keyset } from '../../platform/database/paging';
-import { inProgress } from '../booking/queue';
+import { inProgress, stretchedOverQueue } from '../booking/queue';
 import { readAppointments } from '../booking/readAppointments';
 import { appointments } from '../booking/tables';
 import { readPractice } from '../practice/readPractice';
@@ -31,15 +31,22 @@ export async function readBoard(
   const today = dateAt(now, offsets);
   const date = query.date ?? today;
   const day = spanOfDays(date, date, offsets);
+  const here = eq(appointments.practiceId, practiceId);
+  const onTheDay = and(gte(appointments.start, day.start), lt(appointments.start, day.end));
+  const orInProgress = and(
+    or(onTheDay, inProgress(now)),
+    between(
+      appointments.start,
+      stretchedOverQueue('first', day.start, here, now),
+      stretchedOverQueue('last', day.end, here, now),
+    ),
+  );
   const paging = keyset(query, 'asc', [appointments.start, appointments.id]);
   const rows = await readAppointments(context, {
     where: and(
-      eq(appointments.practiceId, practiceId),
+      here,
       notInArray(appointments.state, [...RELEASED_STATES]),
-      or(
-        and(gte(appointments.start, day.start), lt(appointments.start, day.end)),
-        date === today ? inProgress(now) : undefined,
-      ),
+      date === today ? orInProgress : onTheDay,
       paging.after,
     ),
     order: paging.order,

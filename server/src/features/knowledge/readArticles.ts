@@ -64,12 +64,16 @@ export async function listCategories(
   { db, caller }: CallerContext,
   shelf: Shelf,
 ): Promise<Page<string>> {
-  const folded = searchable(articles.category);
-  const rows = await db
-    .selectDistinctOn([folded], { category: articles.category })
+  const spellings = db
+    .selectDistinct({ category: articles.category })
     .from(articles)
     .where(onShelf(caller, shelf))
-    .orderBy(folded, articles.category)
+    .as('spellings');
+  const folded = searchable(spellings.category);
+  const rows = await db
+    .selectDistinctOn([folded], { category: spellings.category })
+    .from(spellings)
+    .orderBy(folded, spellings.category)
     .limit(MAX_PAGE_ROWS);
   return { items: rows.map((row) => row.category) };
 }

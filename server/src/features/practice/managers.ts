@@ -1,4 +1,5 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { staffRoleSchema } from '@vetpractice/contract/practice';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { conflict } from '../../platform/refusal';
@@ -22,7 +23,7 @@ export async function requireOtherManager(
     .where(
       and(
         eq(practiceLinks.practiceId, practiceId),
-        ne(practiceLinks.role, 'owner'),
+        inArray(practiceLinks.role, staffRoleSchema.options),
         eq(practiceLinks.manager, true),
         ne(users.id, userId),
         isNull(users.eraseAt),

@@ -25,7 +25,12 @@ export const medicalRecords = pgTable(
     withdrawnBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     withdrawnAt: instant(),
   },
-  (table) => [index().on(table.petId, table.date, table.createdAt, table.id)],
+  (table) => [
+    index().on(table.petId, table.date, table.createdAt, table.id),
+    // Erasing any account looks for it in both.
+    index().on(table.createdBy),
+    index().on(table.withdrawnBy),
+  ],
 );
 
 export const medications = pgTable(
