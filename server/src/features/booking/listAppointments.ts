@@ -40,7 +40,15 @@ export async function pageOfAppointments(
     appointments.start,
     appointments.id,
   ]);
-  const rows = await readAppointments(context, { where: and(where, after), order, limit });
+  // Cut before the joins: the planner takes planned visits, a small share of all, to be few.
+  const ids = context.db
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(and(where, after))
+    .orderBy(...order)
+    .limit(limit);
+  const onPage = inArray(appointments.id, ids);
+  const rows = await readAppointments(context, { where: onPage, order, limit });
   return page(rows, ({ start, id }) => [start, id]);
 }
 
