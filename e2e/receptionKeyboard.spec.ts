@@ -100,4 +100,10 @@ test('reception books, checks in, calls, bills and takes payment by keyboard alo
   await tabTo(desk, button(desk, 'More: Pepper'));
   await keyboard.press('Tab');
   await expect(desk.getByRole('link', { name: /Momo/ })).toBeFocused();
+
+  await press('Walk-in');
+  await press('Find a known patient');
+  await expect(dialog.getByRole('searchbox')).toBeFocused();
+  await press(/^Momo/);
+  await expect(seen(desk, 'Waiting · 2')).toBeVisible();
 });

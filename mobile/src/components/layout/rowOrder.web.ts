@@ -3,7 +3,7 @@ export const ORDERED_ROW = { dataSet: { row: '' } };
 
 function sortCells(list: Element): void {
   const top = (cell: Element): number => parseFloat((cell as HTMLElement).style.top);
-  const cells = [...list.children].sort((a, b) => top(a) - top(b));
+  const cells = Array.from(list.children).sort((a, b) => top(a) - top(b));
   if (cells.every((cell, index) => cell === list.children[index])) return;
   // Moving the focused cell would drop its focus, so the others move around it.
   const pivot = cells.find((cell) => cell.contains(document.activeElement)) ?? cells[0];

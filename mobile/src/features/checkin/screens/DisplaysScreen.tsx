@@ -64,7 +64,7 @@ function DisplayRow({ id, name, createdAt }: ReceptionDisplay): ReactElement {
       icon="tv-outline"
       title={name}
       subtitle={t('checkin.displays.since', { when: format.stamp(createdAt) })}
-      control={
+      trailing={
         <PillButton
           outlined
           label={label}

@@ -57,7 +57,6 @@ export function DiseaseFields({
         </Column>
       </Inline>
       <ChipGroup
-        scrolls
         label={t('vaccinations.form.interval', { vaccine })}
         options={INTERVALS.map((interval, value) => ({ value, label: labelOf(interval) }))}
         value={INTERVALS.findIndex(

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, MonthGrid, PillButton } from '@/components/common';
-import { useIsCramped } from '@/components/common/useIsCramped';
-import { Inline } from '@/components/layout';
+import { Inline, useIsWide } from '@/components/layout';
 import { Sheet } from '@/components/modal';
 import { useFormat, useRead, useStaffPractice } from '@/hooks';
 
@@ -20,7 +19,7 @@ export function showDay(date: CalendarDate, today: CalendarDate): void {
 
 export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDate>): ReactElement {
   const { t } = useTranslation();
-  const cramped = useIsCramped();
+  const wide = useIsWide();
   const format = useFormat();
   const { id: practiceId } = useStaffPractice();
   const { data: requests } = useRead(listRequests, {
@@ -40,7 +39,7 @@ export function BoardHeader({ date, today }: Record<'date' | 'today', CalendarDa
         />
         <PillButton
           icon="calendar-outline"
-          label={cramped ? format.date(date) : format.date(date, 'long')}
+          label={format.date(date, wide ? 'long' : 'day')}
           onPress={() => setMonth(date)}
         />
         <IconButton

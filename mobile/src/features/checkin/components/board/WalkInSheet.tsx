@@ -43,8 +43,9 @@ export function WalkInSheet({ onClose }: { onClose: () => void }): ReactElement 
     const join = async (id: string): Promise<void> => {
       if ((await addKnown.run({ params: { id }, body: { emergency } })).ok) onClose();
     };
+    // A phone's sheet is made anew for its other height. A PC's stays, so the search gets the focus.
     return (
-      <Sheet key="known" tall title={title} onClose={onClose}>
+      <Sheet key={atDesk ? undefined : 'known'} tall title={title} onClose={onClose}>
         {emergencyRow}
         <PatientPicker onPet={({ id }) => void join(id)} />
       </Sheet>
