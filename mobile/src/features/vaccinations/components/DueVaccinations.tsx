@@ -22,11 +22,12 @@ export function DueVaccinations(): ReactElement | null {
     return (
       <ListCard
         key={pet.id}
+        overline={format.date(due[0].validUntil)}
+        status={statusLook(due[0].status)}
         title={pet.name}
-        trailing={<StatusPill {...statusLook(due[0].status)} />}
+        summary={validityLines(due, format)}
         onPress={() => router.push(`/pet/${pet.id}?tab=vaccinations`)}
       >
-        <Text variant="secondary">{validityLines(due, format)}</Text>
         <BookVaccination certificate={certificate} />
       </ListCard>
     );
