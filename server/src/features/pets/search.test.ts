@@ -5,7 +5,6 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { openWorld } from '../../../test/localWorld';
 import type { Person } from '../../../test/world';
-import { FEW_CLIENTS } from './searchList';
 
 const world = await openWorld();
 let desk: Person;
@@ -92,7 +91,8 @@ test.each([listPets, listClients])('$path pages without a gap or a repeat', asyn
 
 test('a term that finds hundreds gives them all in order, wherever in the list they are', async () => {
   const { id, manager } = await world.practice();
-  const count = 4 * FEW_CLIENTS;
+  const count = 1200;
+  // At two rows a page, a term that finds 300 counts as common.
   // Every other client is a Koch. The last third are called Zoe, and every third has a Luna.
   await world.context.db.execute(sql`
     with numbered as (
@@ -118,14 +118,14 @@ test('a term that finds hundreds gives them all in order, wherever in the list t
   };
   for (const list of [listClients, listPets, listInvoices]) {
     for (const [q, isFound] of Object.entries(finds)) {
-      const first = await manager.call(list, { query: { q, limit: 5 } });
-      const second = await manager.call(list, { query: { q, limit: 5, cursor: first.next } });
+      const first = await manager.call(list, { query: { q, limit: 2 } });
+      const second = await manager.call(list, { query: { q, limit: 2, cursor: first.next } });
       const rest = await manager.call(list, { query: { q, limit: 500, cursor: second.next } });
       const names = [first, second, rest].flatMap(({ items }) =>
         items.map((item) => item.name ?? item.recipient.name),
       );
       const found = names.map((name) => Number(/\d+/.exec(name)![0]));
-      expect(found, `${list.path} ${q}`).toEqual(numbers.filter(isFound).slice(0, 510));
+      expect(found, `${list.path} ${q}`).toEqual(numbers.filter(isFound).slice(0, 504));
     }
   }
 });

@@ -1,14 +1,16 @@
-import { and, inArray, sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import { and, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/isAnyOf';
 import type { Keyset } from '../../platform/database/paging';
+import { onlyRow } from '../../platform/database/results';
 import type { Search } from './search';
 
-export const FEW_CLIENTS = 300;
+/** A term that finds this many pages of clients is common. */
+const COMMON_PAGES = 100;
 /** How far down the list a common term is looked for. */
-export const PAGES_WALKED = 30;
+const PAGES_WALKED = 15;
 
 interface List<Row> {
   clientId: AnyColumn;
@@ -36,9 +38,12 @@ export async function searchList<Row>(
   const rest = and(scope, paging.after);
   if (!search) return select(rest);
   const { clientIds } = search;
-  const { rows } = await db.execute<{ id: string }>(sql`${clientIds} limit ${FEW_CLIENTS}`);
-  const ids = rows.map(({ id }) => id);
-  if (ids.length < FEW_CLIENTS) return select(and(rest, isAnyOf(clientId, ids)));
+  const common = paging.limit * COMMON_PAGES;
+  const { rows } = await db.execute<{ ids: string[] | null }>(
+    sql`select json_agg(id) as ids from (${clientIds} limit ${common}) found`,
+  );
+  const ids = onlyRow(rows).ids ?? [];
+  if (ids.length < common) return select(and(rest, isAnyOf(clientId, ids)));
 
   const farthest = db
     .select({ key })
@@ -50,5 +55,6 @@ export async function searchList<Row>(
   const near = sql`${key} ${sql.raw(direction === 'asc' ? '<=' : '>=')} ${farthest}`;
   const walked = await select(and(rest, near, matches));
   if (walked.length === paging.limit) return walked;
-  return select(and(rest, inArray(clientId, sql`(${clientIds})`)));
+  // `is true` makes it a hashed filter. As a join it can be planned as one pass for each row.
+  return select(and(rest, sql`(${clientId} in (${clientIds})) is true`));
 }
