@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createPet } from '@vetpractice/contract/pets';
 import pg from 'pg';
 import { create, extract } from 'tar';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -25,6 +26,8 @@ test(
     const home = scratchFolder();
     const demo = await serveCli({ DATA_DIR: home }, 'demo');
     await vi.waitUntil(() => demo.output.stdout.includes('is open at'), PATIENTLY);
+    const body = { name: 'Pasted\u2028line\u2029ends', species: 'cat' } as const;
+    await (await demo.signIn('anna@example.com')).call(createPet, { body });
     await demo.stop();
     const first = await backUp({ DATA_DIR: path.join(home, 'demo') });
     const { tables, files } = await contentsOf(first);

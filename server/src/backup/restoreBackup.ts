@@ -1,7 +1,6 @@
 import { constants, createReadStream } from 'node:fs';
 import { copyFile, rename } from 'node:fs/promises';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 
 import { sql, type SQL } from 'drizzle-orm';
 
@@ -36,6 +35,16 @@ async function withoutForeignKeys(db: Db, load: () => Promise<void>): Promise<vo
   for (const key of keys) await db.execute(sql.raw(key.add));
 }
 
+/** Node 24's `readline` also ends a line at U+2028 and U+2029, which pasted text can hold. */
+async function* linesOf(file: string): AsyncGenerator<string> {
+  let unfinished = '';
+  for await (const chunk of createReadStream(file, 'utf8')) {
+    const lines = `${unfinished}${chunk}`.split('\n');
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+}
+
 async function loadTable(db: Db, table: string, file: string): Promise<number> {
   const { rows: columns } = await db.execute<{ name: string; sequence: string | null }>(sql`
     select column_name as name, pg_get_serial_sequence(quote_ident(table_name), column_name) as sequence
@@ -52,7 +61,7 @@ async function loadTable(db: Db, table: string, file: string): Promise<number> {
 
   let count = 0;
   const batch: string[] = [];
-  for await (const line of createInterface({ input: createReadStream(file) })) {
+  for await (const line of linesOf(file)) {
     count += 1;
     if (batch.push(line) === ROWS_A_BATCH) await db.execute(insert(batch.splice(0)));
   }
