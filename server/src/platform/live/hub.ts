@@ -22,6 +22,8 @@ interface Connection {
   token: string;
   topics: Topic[];
   silentBeats: number;
+  /** How many checks of its token have begun. */
+  checks: number;
 }
 
 function topicsOf(principal: Principal): Topic[] {
@@ -72,7 +74,8 @@ export class LiveHub implements Listener {
     const deadline = setTimeout(() => socket.close(CLOSE_TRY_AGAIN), HELLO_WITHIN_MS).unref();
     socket.once('message', (frame) => {
       clearTimeout(deadline);
-      const connection = { socket, token: tokenIn(String(frame)), topics: [], silentBeats: 0 };
+      const token = tokenIn(String(frame));
+      const connection = { socket, token, topics: [], silentBeats: 0, checks: 0 };
       this.connections.add(connection);
       socket.on('pong', () => (connection.silentBeats = 0));
       // A timer of its own, so that thousands don't beat at once.
@@ -106,11 +109,15 @@ export class LiveHub implements Listener {
   private async admit(connection: Connection, greeting: LiveEvent): Promise<void> {
     const { socket, token } = connection;
     const changesBefore = this.accessChanges;
+    const check = ++connection.checks;
     try {
       const principal = await this.authenticate(this.context, token);
       if (!this.connections.has(connection)) return;
       const isNew = connection.topics.length === 0;
-      this.subscribe(connection, principal ? topicsOf(principal) : []);
+      // An answer that was overtaken would give back what has been taken away since.
+      if (check === connection.checks) {
+        this.subscribe(connection, principal ? topicsOf(principal) : []);
+      }
       // While it had no topics, the end of its token would have passed it by.
       if (principal && isNew && changesBefore !== this.accessChanges) {
         return await this.admit(connection, greeting);
