@@ -19,7 +19,6 @@ import { openRemoteWorld } from '../test/remoteWorld';
 import { TEST_POSTGRES } from '../test/testDatabase';
 import { newEmail } from '../test/world';
 import { SIGN_INS_BY_IP } from './features/auth/signInLimits';
-import { sweepFiles } from './features/files/sweepFiles';
 import { countTry } from './platform/limits/rateLimit';
 
 const world = await openWorld();
@@ -120,7 +119,7 @@ describe('a limit admits its own size, and names itself past it', () => {
     expect(racing.filter(({ status }) => status !== 409).length).toBeLessThanOrEqual(1);
 
     await world.setNow(addMs(await world.now(), DAY_MS));
-    await sweepFiles.run(world.context, {});
+    await world.runJobs();
     await hold(5, MAX_UPLOAD_BYTES);
     expect((await send()).status).toBe(201);
     await hold(1, 24 * 1024 * 1024);

@@ -140,7 +140,7 @@ test("a pet's photo is upright, small and without position; its original goes af
   const { photoUrl } = await addPet({ photoUrl: url });
 
   await wait(DAY_MS);
-  await sweepFiles.run(world.context, {});
+  await world.runJobs();
   expect((await get(owner, url)).status).toBe(404);
   expect(await readdir(folder)).not.toContain(fileIdOf(url));
   const { width, height, exif } = await sharp((await get(manager, photoUrl!)).bytes).metadata();
