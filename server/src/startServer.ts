@@ -6,6 +6,7 @@ import type { Context } from './platform/context';
 import type { Database } from './platform/database/types';
 import { closeGracefully } from './platform/http/closeGracefully';
 import { createHttpServer } from './platform/http/createHttpServer';
+import { watchForRush } from './platform/http/watchForRush';
 import { forgetLapsedCounters } from './platform/limits/rateLimit';
 import { LiveHub } from './platform/live/hub';
 import { LIVE_CHANNEL } from './platform/live/publish';
@@ -55,12 +56,8 @@ export async function startServer(
   settings.publicUrl ||= url;
 
   const featureJobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
-  const worker = await startWorker(context, [
-    mailJob,
-    forgetLapsedCounters,
-    ...featureJobs,
-    ...(options.jobs ?? []),
-  ]);
+  const jobs = [mailJob, forgetLapsedCounters, ...featureJobs, ...(options.jobs ?? [])];
+  const worker = await startWorker(context, jobs, watchForRush(app.server));
   return {
     url,
     worker,

@@ -26,9 +26,11 @@ interface Statement {
 }
 
 const given = sql.placeholder;
+/** Hidden from the planner, which would otherwise plan anew for each value. */
+const moment = (name: string): SQL => sql`(select ${given(name)}::timestamptz)`;
 const isFree = and(
   eq(slots.practiceId, given('practiceId')),
-  gt(slots.start, given('now')),
+  gt(slots.start, moment('now')),
   hasFreePlace,
 );
 
@@ -53,8 +55,8 @@ function selectFreeSlots(db: Db, after?: SQL): { prepare(name: string): Statemen
       and(
         isFree,
         zoneHolds,
-        gte(slots.start, given('start')),
-        lt(slots.start, given('end')),
+        gte(slots.start, moment('start')),
+        lt(slots.start, moment('end')),
         after,
       ),
     )

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { request } from 'node:http';
 
 import { requestCode } from '@vetpractice/contract/auth';
 import { addMs, HOUR_MS } from '@vetpractice/contract/time';
@@ -56,6 +57,21 @@ test('an outage delays mail and loses none', async () => {
     { rcptTo: ['anna@example.com'], subject: expect.stringMatching(/^\d{6} /) },
   ]);
   expect(await waitingMail()).toEqual([]);
+});
+
+test('mail keeps going out while many requests are under way', async () => {
+  const received = await startMailServer();
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  for (let count = 0; count < 10; count++) {
+    const stalled = request(`${world.url}/api/auth/code`, { method: 'POST', headers });
+    onTestFinished(() => void stalled.on('error', () => {}).destroy());
+    await once(stalled, 'continue');
+  }
+  for (let count = 0; count < 9; count++) {
+    await sendMail(world.context, { to: 'anna@example.com', subject: 'News', text: 'News' });
+  }
+  await expect.poll(waitingMail, { timeout: 60_000 }).toEqual([]);
+  expect(received).toHaveLength(9);
 });
 
 test('typed text stays text in the headers', async () => {

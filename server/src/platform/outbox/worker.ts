@@ -66,7 +66,12 @@ async function perform(context: Context, job: Job, row: Row): Promise<void> {
   else await db.delete(outbox).where(thisRow);
 }
 
-export async function startWorker(context: Context, jobs: Job[]): Promise<Worker> {
+/** In a rush requests come first: jobs then start only at each poll, and catch up afterwards. */
+export async function startWorker(
+  context: Context,
+  jobs: Job[],
+  inRush: () => boolean,
+): Promise<Worker> {
   const jobsByKind = new Map(jobs.map((job) => [job.kind, job]));
   const runAt = context.clock.now();
   const recurring = jobs
@@ -90,7 +95,7 @@ export async function startWorker(context: Context, jobs: Job[]): Promise<Worker
         .finally(() => {
           running.delete(row.id);
           // The embedded database never waits for I/O, so let requests in between jobs.
-          setImmediate(fill);
+          if (!inRush()) setImmediate(fill);
         });
       running.set(row.id, work);
     }
