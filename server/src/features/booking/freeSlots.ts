@@ -6,66 +6,19 @@ import {
   type Slot,
 } from '@vetpractice/contract/booking';
 import { addDays, dateAt, spanOfDays } from '@vetpractice/contract/time';
-import { and, eq, gt, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { practiceFor } from '../../platform/caller';
 import type { CallerContext, Context } from '../../platform/context';
 import { keyset } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
-import type { Db } from '../../platform/database/types';
 import { zoneOffsets } from '../../platform/zones';
 import { readPractice } from '../practice/readPractice';
-import { hasFreePlace } from './places';
+import { isOnOffer } from './places';
+import { freeSlotsIn } from './slotsStatement';
 import { slots } from './tables';
 
 type SlotQuery = EndpointInput<typeof listSlots>['query'];
-
-/** `all` gives the driver's rows, which spares Drizzle's mapping of each cell. */
-interface Statement {
-  all(values: Record<string, unknown>): Promise<Slot[]>;
-}
-
-const given = sql.placeholder;
-/** Hidden from the planner, which would otherwise plan anew for each value. */
-const moment = (name: string): SQL => sql`(select ${given(name)}::timestamptz)`;
-const isFree = and(
-  eq(slots.practiceId, given('practiceId')),
-  gt(slots.start, moment('now')),
-  hasFreePlace,
-);
-
-const SLOT_COLUMNS = {
-  id: slots.id,
-  practiceId: sql`${slots.practiceId}`.as('practiceId'),
-  // Spelt by the database, which spares parsing and printing hundreds of dates.
-  start: sql`to_char(${slots.start} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
-    'start',
-  ),
-  durationMin: sql`${slots.durationMin}`.as('durationMin'),
-  capacity: slots.capacity,
-  booked: slots.booked,
-};
-
-function selectFreeSlots(db: Db, after?: SQL): { prepare(name: string): Statement } {
-  const zoneHolds = sql`(select timezone from practices where id = ${given('practiceId')}) = ${given('zone')}`;
-  const query = db
-    .select(SLOT_COLUMNS)
-    .from(slots)
-    .where(
-      and(
-        isFree,
-        zoneHolds,
-        gte(slots.start, moment('start')),
-        lt(slots.start, moment('end')),
-        after,
-      ),
-    )
-    .orderBy(slots.start, slots.id)
-    .limit(given('limit'));
-  return query as unknown as { prepare(name: string): Statement };
-}
-
-export const freeSlotsStatement = prepared('free_slots', selectFreeSlots);
 
 /** Empty unless `zone` is the practice's. */
 async function pageInZone(
@@ -79,10 +32,7 @@ async function pageInZone(
   const from = query.from ?? dateAt(now, offsets);
   const span = spanOfDays(from, query.to ?? addDays(from, MAX_RANGE_DAYS - 1), offsets);
   const { after, limit, page } = keyset(query, 'asc', [slots.start, slots.id]);
-  const statement = after
-    ? selectFreeSlots(db, after).prepare('free_slots_after')
-    : freeSlotsStatement(db);
-  const rows = await statement.all({ practiceId, zone, now, limit, ...span });
+  const rows = await freeSlotsIn(db, { practiceId, zone, now, limit, ...span }, after);
   return page(rows, ({ start, id }) => [start, id]);
 }
 
@@ -103,6 +53,7 @@ export async function listFreeSlots(
   return timezone === known ? page : pageInZone(context, practiceId, timezone, query);
 }
 
+const given = sql.placeholder;
 // By the practice's offsets: a PostgreSQL may not know a zone under the name that Node gives it.
 const offset = sql`(${given('minutes')}::int[])[width_bucket(${slots.start}, ${given('changes')}::timestamptz[])]`;
 const localDay = sql<string>`(${slots.start} at time zone 'UTC' + make_interval(mins => ${offset}))::date::text`;
@@ -111,7 +62,7 @@ const freeDays = prepared('free_days', (db) =>
   db
     .selectDistinct({ day: localDay })
     .from(slots)
-    .where(isFree)
+    .where(isOnOffer(given('practiceId'), given('now')))
     .orderBy(sql`1`)
     .limit(MAX_RANGE_DAYS),
 );

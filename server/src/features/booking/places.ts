@@ -15,6 +15,10 @@ export type SlotRow = typeof slots.$inferSelect;
 export const hasFreePlace = sql`(
   ${slots.booked} < ${slots.capacity} and not ${slots.withdrawn} and not ${slots.closed})`;
 
+export function isOnOffer(practiceId: SQLWrapper, now: SQLWrapper): SQL {
+  return sql`${slots.practiceId} = ${practiceId} and ${slots.start} > ${now} and ${hasFreePlace}`;
+}
+
 /** Spelt out, so that a prepared statement can use the partial index with the same condition. */
 export const holdsPlace = sql`${appointments.state} not in ('declined', 'cancelled')`;
 
