@@ -49,5 +49,6 @@ void restoreSession().then(() => {
   if (user && mode === 'owner' && location.pathname === '/') {
     void queryClient.prefetchQuery(readQuery(getHome, undefined));
   }
-  registerRootComponent(() => <ExpoRoot context={routes} />);
+  // A task later, or the request would leave only after React had loaded.
+  setTimeout(() => registerRootComponent(() => <ExpoRoot context={routes} />));
 });
