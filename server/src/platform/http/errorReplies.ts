@@ -48,7 +48,8 @@ export function replyWithError(
   reply: FastifyReply,
 ): void {
   const [status, body] = answerFor(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  const callerLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (status >= 500 && !callerLeft) request.log.error({ err: error }, 'request failed');
   if (status === 429) reply.header('retry-after', body.details?.retryAfterSeconds);
   void reply.code(status).type('application/json').send(body);
 }
