@@ -1,13 +1,14 @@
-import type { Server, ServerResponse } from 'node:http';
+import type { Server } from 'node:http';
 
-const REQUESTS_IN_A_RUSH = 8;
+const REQUESTS = 20;
+const WITHIN_MS = 100;
 
-/** Tells whether many requests are under way just now. */
+/** Tells whether requests are pouring in just now. */
 export function watchForRush(server: Server): () => boolean {
-  let underWay = 0;
-  server.on('request', (_request, response: ServerResponse) => {
-    underWay++;
-    response.once('close', () => underWay--);
+  const latestArrivals: number[] = Array(REQUESTS).fill(-Infinity);
+  server.on('request', () => {
+    latestArrivals.shift();
+    latestArrivals.push(performance.now());
   });
-  return () => underWay >= REQUESTS_IN_A_RUSH;
+  return () => performance.now() - Math.min(...latestArrivals) < WITHIN_MS;
 }
