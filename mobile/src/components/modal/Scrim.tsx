@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { palette } from '@/constants';
 
 import { useReturnFocus } from '../common/keyboard';
+import { GestureRoot } from './GestureRoot';
 
 interface ScrimProps {
   label: string;
@@ -22,9 +23,11 @@ export function Scrim({ label, onClose, children }: ScrimProps): ReactElement {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        {children}
-      </KeyboardAvoidingView>
+      <GestureRoot>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          {children}
+        </KeyboardAvoidingView>
+      </GestureRoot>
     </Modal>
   );
 }

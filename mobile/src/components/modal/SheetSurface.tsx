@@ -4,7 +4,6 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, measure, palette, space } from '@/constants';
@@ -31,7 +30,7 @@ export function SheetSurface(props: SheetProps): ReactElement {
     </View>
   );
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <View style={styles.fill}>
       <Outside onClose={onClose} />
       <View style={styles.column}>
         <BottomSheet
@@ -57,7 +56,7 @@ export function SheetSurface(props: SheetProps): ReactElement {
           )}
         </BottomSheet>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

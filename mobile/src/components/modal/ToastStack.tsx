@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast, Toaster } from 'sonner-native';
 
 import { corner, floatShadow, measure, palette, space } from '@/constants';
@@ -52,14 +51,14 @@ export function ToastStack({ inModal }: { inModal: boolean }): ReactElement {
   const { floor } = useToastFloor();
   const atTop = useKeyboardShown() || inModal || floor === undefined;
   return (
-    <GestureHandlerRootView style={styles.layer}>
+    <View style={styles.layer}>
       <Toaster
         position={atTop ? 'top-center' : 'bottom-center'}
         offset={atTop ? undefined : floor + space.lg}
         theme="light"
         visibleToasts={2}
       />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -9,8 +9,12 @@ export const useToastFloor = create<{ floor?: number }>(() => ({}));
 export function useToastsAbove(floor: number): void {
   useFocusEffect(
     useCallback(() => {
-      useToastFloor.setState({ floor });
-      return () => useToastFloor.setState({ floor: undefined });
+      const own = { floor };
+      useToastFloor.setState(own, true);
+      return () => {
+        // The next page may have come to the front before this one hears that it left.
+        if (useToastFloor.getState() === own) useToastFloor.setState({}, true);
+      };
     }, [floor]),
   );
 }
