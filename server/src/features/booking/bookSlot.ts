@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { isStaffOf } from '../../platform/caller';
 import { transact, type CallerContext } from '../../platform/context';
 import { batched } from '../../platform/database/batched';
+import type { Db } from '../../platform/database/types';
 import { firstOrNotFound, Refusal } from '../../platform/refusal';
 import { findPet } from '../pets/findPet';
 import { lockPet } from '../pets/lockPet';
@@ -20,7 +21,12 @@ interface Booking {
 }
 
 // A commit that notifies waits for every other one, so a rush must share its commits.
-const grantWithOthers = batched(grantWishes);
+const [evenSlots, oddSlots] = [batched(grantWishes), batched(grantWishes)];
+
+/** One lane works while the other commits. A slot keeps to its lane, so they meet at no lock. */
+function grantWithOthers(db: Db, wish: Wish): Promise<Appointment | undefined> {
+  return (parseInt(wish.slotId.slice(-1), 16) % 2 ? oddSlots : evenSlots)(db, wish);
+}
 
 /** The appointment that the pet already has. Throws if anything else speaks against the wish. */
 async function heldOrRefused(context: CallerContext, wish: Wish): Promise<Booking | undefined> {
