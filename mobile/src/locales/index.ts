@@ -1,11 +1,11 @@
 import { languageSchema } from '@vetpractice/contract/api';
 import type { Language } from '@vetpractice/contract/api';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { de } from './de';
 import { en } from './en';
+import { spokenLanguages } from './spokenLanguages';
 
 type Texts = typeof en;
 type Merged<Union> = (Union extends unknown ? (each: Union) => void : never) extends (
@@ -28,7 +28,7 @@ function withErrors(texts: Texts): Texts & { errors: ErrorTexts } {
 }
 
 function deviceLanguage(): Language {
-  const spoken = getLocales().map((locale) => languageSchema.safeParse(locale.languageCode).data);
+  const spoken = spokenLanguages().map((code) => languageSchema.safeParse(code).data);
   return spoken.find(Boolean) ?? 'en';
 }
 

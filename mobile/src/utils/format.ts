@@ -61,7 +61,8 @@ export interface Format {
 
 function buildFormat(language: Language): Format {
   const t = i18n.getFixedT(language);
-  const euros = new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
+  // Made when first needed: setting up `Intl` is slow, and Home often shows no amount.
+  let euros: Intl.NumberFormat | undefined;
 
   const dayAndTime = (instant: Instant, offsets: ZoneOffsets, present = now()): string => {
     const { date, time } = wallClock(instant, offsets);
@@ -92,7 +93,10 @@ function buildFormat(language: Language): Format {
       const instant = new Date(moment).toISOString();
       return dayAndTime(instant, deviceOffsets(instant), new Date().toISOString());
     },
-    money: (cents) => euros.format(cents / 100),
+    money: (cents) => {
+      euros ??= new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
+      return euros.format(cents / 100);
+    },
     decimal: (value) => String(value).replace('.', language === 'de' ? ',' : '.'),
     amount: (cents) => format.decimal((cents / 100).toFixed(2)),
   };
