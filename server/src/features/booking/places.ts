@@ -1,6 +1,6 @@
 import type { Actor, SlotRefusal } from '@vetpractice/contract/booking';
 import type { Instant } from '@vetpractice/contract/time';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/isAnyOf';
