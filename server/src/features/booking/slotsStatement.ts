@@ -3,6 +3,7 @@ import type { Instant } from '@vetpractice/contract/time';
 import { sql, type SQL } from 'drizzle-orm';
 
 import { batched } from '../../platform/database/batched';
+import { isoText } from '../../platform/database/columns';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
 import { isOnOffer } from './places';
@@ -27,7 +28,7 @@ const COLUMNS = Object.fromEntries(
     id: 'id',
     practiceId: 'practice_id',
     // Spelt by the database, which spares parsing and printing hundreds of dates.
-    start: `to_char(free.start at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+    start: isoText('free.start'),
     durationMin: 'duration_min',
     capacity: 'capacity',
     booked: 'booked',

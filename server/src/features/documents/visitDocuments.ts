@@ -2,14 +2,12 @@ import type { DocumentRequest } from '@vetpractice/contract/documents';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Context } from '../../platform/context';
+import { isoText } from '../../platform/database/columns';
 import { isAnyOf } from '../../platform/database/isAnyOf';
 import { firstOrNotFound } from '../../platform/refusal';
 import { documents } from './tables';
 
 // These pieces go into other features' statements, so they name their own aliases: d and w.
-const isoText = (column: string): string =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
 const DOCUMENT = sql.raw(`'id', d.id, 'appointmentId', d.appointment_id, 'type', w.type,
   'title', w.title, 'state', d.state, 'body', w.body, 'fields', w.fields, 'answers', d.answers,
   'signatureUrl', case when d.submitted_at is not null
